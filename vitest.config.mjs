@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,dev/server,e2e}/**/*.test.ts'],
+    globalSetup: 'server/test/requireDatabase.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+    coverage: {
+      include: ['core/src/**/*.ts'],
+      reporter: ['text-summary'],
+      thresholds: { lines: 95, functions: 95, branches: 90 },
+    },
+  },
+});
