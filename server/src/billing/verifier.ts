@@ -1,0 +1,4 @@
+/** The server's only source of truth about what a learner has paid for. */
+export interface BillingVerifier {
+  cancel(userId: string): Promise<void>;
+}

@@ -1,0 +1,62 @@
+import { setMaxListeners } from 'node:events';
+import type { Context, ServerParts } from './context';
+import { SetupError } from './errors';
+import { FEATURES } from './features';
+import { createApi, type Api } from './http/createApi';
+import { startJobRunner, type JobRunner } from './jobs/runner';
+import { openData } from './openData';
+import { SocketHub } from './realtime/hub';
+
+export interface CertsparServer {
+  context: Context;
+  /** Open for more routes until `listen` is called. */
+  api: Api;
+  hub: SocketHub;
+  /** Starts serving and working on jobs, and returns the server's address. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+export async function createServer(parts: ServerParts): Promise<CertsparServer> {
+  const { settings } = parts;
+  const data = await openData(settings.DATABASE_URL, parts, settings.DATABASE_POOL_SIZE);
+  const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
+  const context: Context = { ...parts, ...data.context, closing: shutdown.signal };
+
+  const api = await createApi(context);
+  for (const addRoutes of FEATURES.flatMap((feature) => feature.routes)) {
+    await api.register(async (scope: Api) => addRoutes(scope, context));
+  }
+
+  const hub = new SocketHub(api.server, context);
+  const realtimeStops = await Promise.all(
+    FEATURES.map((feature) => feature.realtime?.(hub, context)),
+  );
+  let jobRunner: JobRunner | undefined;
+
+  async function close() {
+    if (shutdown.signal.aborted) return;
+    shutdown.abort();
+    await Promise.all(realtimeStops.map((stop) => stop?.()));
+    hub.close();
+    await Promise.all([api.close(), jobRunner?.stop()]);
+    await data.close();
+  }
+
+  async function listen() {
+    jobRunner = await startJobRunner(
+      context,
+      FEATURES.flatMap((feature) => feature.jobs ?? []),
+    );
+    try {
+      return await api.listen({ host: settings.HOST, port: settings.PORT });
+    } catch (error) {
+      await close();
+      if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+      throw new SetupError(`Port ${settings.PORT} is in use. Set PORT to a free one.`);
+    }
+  }
+
+  return { context, api, hub, listen, close };
+}

@@ -1,0 +1,38 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { CONNECT_LIMIT_MS } from './address';
+import { withPreparedStatements } from './preparedStatements';
+import type { Tables } from './tables';
+
+/** A pool or an open transaction: queries take either. */
+export type Db = Kysely<Tables>;
+
+const types = new pg.TypeOverrides();
+// A date is a learner's local day, not a moment in this machine's zone.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createPool(url: string, log: Logger, size: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_LIMIT_MS,
+    // A frozen instance must not hold its row locks for long.
+    idle_in_transaction_session_timeout: 10_000,
+  });
+  // A connection that breaks between queries would otherwise end the process.
+  const noteLoss = (error: Error) => log.warn({ err: error }, 'database connection lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', (client) => client.on('error', noteLoss));
+  return pool;
+}
+
+export function connectDatabase(url: string, log: Logger, poolSize: number): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(createPool(url, log, poolSize)) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

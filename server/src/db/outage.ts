@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import type { Db } from './connection';
+
+// Network faults, then PostgreSQL's classes for a broken connection, no resources and shutdown.
+const OUTAGE_CODE = /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|NOENT|AI_)|08|53|57P|25P03)/;
+// The driver gives these no code.
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+
+/** True when a query failed for want of the database, so the same call may work later. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const { code = '', message } = error as NodeJS.ErrnoException;
+  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
+}
+
+export async function pingDatabase(db: Db): Promise<void> {
+  await sql`select 1`.execute(db);
+}

@@ -1,0 +1,37 @@
+import type { Question } from '@certspar/core';
+import { sql } from 'kysely';
+import type { Db } from '../connection';
+
+/** The questions with these ids, in the same order, whatever their status. */
+export async function findQuestions(db: Db, ids: readonly string[]): Promise<Question[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await sql<Omit<Question, 'createdAt'> & { createdAt: Date }>`
+    select q.id, q.cert_id, q.section_id, s.name as section_name, q.topic, q.stem, q.choices,
+           q.correct_index, q.explanation, q.why_wrong, 'ai' as source, q.status, q.good_votes,
+           q.bad_votes, q.created_at
+    from unnest(${ids}::uuid[]) with ordinality as wanted (id, position)
+    join questions q using (id)
+    join sections s on s.id = q.section_id
+    order by wanted.position`.execute(db);
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
+export async function findBankVersion(db: Db, certId: string): Promise<number> {
+  const bank = await db
+    .selectFrom('banks')
+    .select('version')
+    .where('certId', '=', certId)
+    .executeTakeFirst();
+  return bank?.version ?? 0;
+}
+
+export function listBankEntries(db: Db, certId: string) {
+  return db
+    .selectFrom('questions')
+    .select(['id', 'sectionId', 'short', 'battleOnly'])
+    .select(sql<number>`length(stem) + length(array_to_string(choices, ''))`.as('length'))
+    .where('certId', '=', certId)
+    .where('status', '=', 'active')
+    .orderBy('id')
+    .execute();
+}

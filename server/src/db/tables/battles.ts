@@ -1,0 +1,1 @@
+export type BattleTables = Record<never, never>;

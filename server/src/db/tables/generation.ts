@@ -1,0 +1,1 @@
+export type GenerationTables = Record<never, never>;

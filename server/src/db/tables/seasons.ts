@@ -1,0 +1,1 @@
+export type SeasonTables = Record<never, never>;

@@ -1,0 +1,24 @@
+import { accounts } from './accounts';
+import { battles } from './battles';
+import { catalog } from './catalog';
+import { community } from './community';
+import type { Feature } from './feature';
+import { generation } from './generation';
+import { plans } from './plans';
+import { practice } from './practice';
+import { seasons } from './seasons';
+import { study } from './study';
+import { votes } from './votes';
+
+export const FEATURES: Feature[] = [
+  accounts,
+  catalog,
+  generation,
+  votes,
+  practice,
+  battles,
+  seasons,
+  study,
+  community,
+  plans,
+];

@@ -1,0 +1,67 @@
+import type { ErrorReply } from '@certspar/core';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import { notFound } from '../errors';
+import { toRefusal } from '../refusals';
+import { guardRoutes } from './access';
+import { addServiceRoutes } from './serviceRoutes';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Adds a subject's routes, in a plugin scope of their own. */
+export type Routes = (api: Api, context: Context) => void | Promise<void>;
+
+const BODY_LIMIT_BYTES = 512 * 1024;
+const REQUEST_LIMIT_MS = 120_000;
+
+function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message } = toRefusal(error, request.log);
+  return reply.status(status).send({ error: { code, message } } satisfies ErrorReply);
+}
+
+export async function createApi(context: Context): Promise<Api> {
+  const { CORS_ORIGINS, TRUSTED_PROXIES } = context.settings;
+  const api = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_LIMIT_MS,
+    frameworkErrors: sendRefusal,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(sendRefusal);
+  api.setNotFoundHandler((request, reply) => sendRefusal(notFound('address'), request, reply));
+
+  await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await api.register(cors, {
+    origin: CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7_200,
+  });
+  await guardRoutes(api, context);
+  await addServiceRoutes(api, context);
+  return api;
+}

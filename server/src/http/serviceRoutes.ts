@@ -1,0 +1,32 @@
+import swagger from '@fastify/swagger';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import { pingDatabase } from '../db/outage';
+
+/** The routes that describe the server itself: its health and its API. */
+export async function addServiceRoutes(api: FastifyInstance, { db }: Context): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Certspar', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  const config = { access: 'guest' } as const;
+  api.get('/openapi.json', { config, schema: { summary: 'This document' } }, () => api.swagger());
+  api.get(
+    '/health',
+    {
+      config: { ...config, perMinute: 60_000 },
+      logLevel: 'warn',
+      schema: { summary: 'Answers 200 while the server can reach its database' },
+    },
+    async () => {
+      await pingDatabase(db);
+      return { status: 'ok' };
+    },
+  );
+}

@@ -1,0 +1,29 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+
+export interface Letter {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(letter: Letter): Promise<void>;
+}
+
+// Someone is watching a spinner while this is sent.
+const WAIT_MS = 8_000;
+
+export function connectMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    connectionTimeout: WAIT_MS,
+    greetingTimeout: WAIT_MS,
+    socketTimeout: WAIT_MS,
+  });
+  return {
+    async send(letter) {
+      await transport.sendMail({ from: settings.MAIL_FROM, ...letter });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { createHmac, randomInt } from 'node:crypto';
+import { SIGN_IN_CODE, type CodeSignIn, type SignedIn } from '@certspar/core';
+import type { Context } from '../../context';
+import { takeTurn } from '../../db/queries/locks';
+import { countUnusedCodes, deleteCode, insertCode, tryCode } from '../../db/queries/signInCodes';
+import { rateLimited, Refusal } from '../../errors';
+import { signInLetter } from '../../mail/signInLetter';
+import { enrol } from './profile';
+import { openSession } from './sessions';
+
+const CODES_AN_HOUR = 5;
+const CODES_A_DAY = 15;
+
+// A plain hash of six digits is undone in a moment, so these are keyed.
+const keyedHash = ({ settings }: Context, text: string) =>
+  createHmac('sha256', settings.AUTH_SECRET).update(text).digest();
+
+/** Works the same for new and known addresses, so that nobody learns who has an account. */
+export async function sendSignInCode(context: Context, email: string): Promise<void> {
+  const { digits, resendSeconds } = SIGN_IN_CODE;
+  const code = String(randomInt(10 ** digits)).padStart(digits, '0');
+  const emailHash = keyedHash(context, email);
+
+  const codeId = await context.db.transaction().execute(async (transaction) => {
+    await takeTurn(transaction, `code ${emailHash.toString('hex')}`);
+    const sent = await countUnusedCodes(transaction, emailHash);
+    if (sent.hour >= CODES_AN_HOUR || sent.day >= CODES_A_DAY) {
+      throw rateLimited('Too many codes were sent to this address. Try again later.');
+    }
+    if (sent.justNow > 0) {
+      const message = `A code is on its way. You can ask for another after ${resendSeconds} seconds.`;
+      throw new Refusal(429, 'code_just_sent', message);
+    }
+    return insertCode(transaction, emailHash, keyedHash(context, `${email} ${code}`));
+  });
+
+  try {
+    await context.mailer.send(signInLetter(email, code));
+  } catch (error) {
+    // The mail server's own words may repeat the address.
+    context.log.error({ code: (error as NodeJS.ErrnoException).code }, 'sign-in code not sent');
+    await deleteCode(context.db, codeId);
+    throw new Refusal(503, 'mail_unavailable', 'We could not send the code. Try again shortly.');
+  }
+}
+
+export async function signInWithCode(
+  context: Context,
+  { email, code }: CodeSignIn,
+): Promise<SignedIn> {
+  const codeHash = keyedHash(context, `${email} ${code}`);
+  if (!(await tryCode(context.db, keyedHash(context, email), codeHash))) {
+    const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
+    throw new Refusal(400, 'wrong_code', message);
+  }
+  return openSession(context, await enrol(context.db, email));
+}

@@ -1,0 +1,45 @@
+import { LRUCache } from 'lru-cache';
+import type { DataContext } from '../context';
+import type { Db } from '../db/connection';
+import { findBankVersion, listBankEntries } from '../db/queries/questions';
+
+/** What a draw needs to know of a question, without its text. */
+export type BankEntry = Awaited<ReturnType<typeof listBankEntries>>[number];
+
+interface Remembered {
+  version: number;
+  entries: readonly BankEntry[];
+}
+
+const MOST_ENTRIES = 250_000;
+
+const caches = new WeakMap<Db, LRUCache<string, Remembered>>();
+
+function cacheOf(db: Db): LRUCache<string, Remembered> {
+  const cache =
+    caches.get(db) ??
+    new LRUCache<string, Remembered>({
+      maxSize: MOST_ENTRIES,
+      sizeCalculation: ({ entries }) => entries.length + 1,
+    });
+  caches.set(db, cache);
+  return cache;
+}
+
+/**
+ * A certification's active questions. The same array comes back until the bank changes, so a draw
+ * costs the same however large the bank is. Pass `version` if a query has just read it, and
+ * `transaction` when inside one.
+ */
+export async function bankIndex(
+  { db }: Pick<DataContext, 'db'>,
+  certId: string,
+  { version, transaction = db }: { version?: number; transaction?: Db } = {},
+): Promise<readonly BankEntry[]> {
+  const current = version ?? (await findBankVersion(transaction, certId));
+  const remembered = cacheOf(db).get(certId);
+  if (remembered?.version === current) return remembered.entries;
+  const entries = await listBankEntries(transaction, certId);
+  cacheOf(db).set(certId, { version: current, entries });
+  return entries;
+}

@@ -1,0 +1,36 @@
+import type {
+  Certification,
+  CertificationPage,
+  CertificationQuery,
+  Syllabus,
+} from '@certspar/core';
+import type { Db } from '../../db/connection';
+import {
+  findCertification,
+  findSyllabus,
+  searchCertifications,
+} from '../../db/queries/certifications';
+import { notFound, Refusal } from '../../errors';
+
+export async function searchCatalog(db: Db, query: CertificationQuery): Promise<CertificationPage> {
+  const items = await searchCertifications(db, query);
+  const total = items[0]?.total ?? 0;
+  const next = query.cursor + items.length;
+  return { items, total, nextCursor: next < total ? String(next) : null };
+}
+
+export async function requireSyllabus(db: Db, certId: string): Promise<Syllabus> {
+  const syllabus = await findSyllabus(db, certId);
+  if (!syllabus) throw notFound('certification');
+  return syllabus;
+}
+
+export const retiredCertification = () =>
+  new Refusal(409, 'certification_retired', 'This certification is retired. Choose another.');
+
+export async function requireActiveCertification(db: Db, certId: string): Promise<Certification> {
+  const certification = await findCertification(db, certId);
+  if (!certification) throw notFound('certification');
+  if (!certification.active) throw retiredCertification();
+  return certification;
+}

@@ -1,0 +1,69 @@
+import { identityProviderSchema } from '@certspar/core';
+import { z } from 'zod';
+import { generationSettingsSchema } from './ai/settings';
+import { SetupError } from './errors';
+
+const count = z.coerce.number().int().positive();
+
+const commaList = z.string().transform((text) => text.split(',').map((part) => part.trim()));
+
+const json = z.string().transform((text, check): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    check.addIssue('must be JSON');
+    return z.NEVER;
+  }
+});
+
+export const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database');
+
+/** What every server needs, whichever parts it is handed. */
+export const settingsSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  DATABASE_POOL_SIZE: count.default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  AUTH_SECRET: z
+    .string()
+    .refine(
+      (secret) => secret.length >= 32 && new Set(secret).size >= 10,
+      'must be 32 or more random characters, such as the output of `openssl rand -hex 32`',
+    ),
+  ACCESS_TOKEN_SECONDS: count.default(3_600),
+  REFRESH_TOKEN_DAYS: count.default(90),
+  OIDC_PROVIDERS: json.pipe(z.array(identityProviderSchema)).default([]),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+  CORS_ORIGINS: commaList.default([]),
+  TRUSTED_PROXIES: commaList.default([]),
+  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  JOB_CONCURRENCY: count.default(10),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  ...generationSettingsSchema.shape,
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** Reads settings from environment variables, naming every one that is missing or wrong. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.infer<Schema> {
+  const given = withoutBlanks(environment);
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `  ${path.join('.')}: ${message}` : `  ${name} is not set`;
+  });
+  throw new SetupError(`Check these settings (see .env.example):\n${lines.join('\n')}`);
+}
+
+/** A variable left blank in an env file counts as not set. */
+export function withoutBlanks(environment: Environment): Environment {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+}
