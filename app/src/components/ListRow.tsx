@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { theme, type Hue } from '../constants/theme';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+import IconTile from './IconTile';
+import Stack from './Stack';
+import Tappable from './Tappable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  hue?: Hue;
+  /** In place of the icon, such as an avatar. */
+  leading?: ReactNode;
+  /** In place of the chevron that a pressable row gets. */
+  trailing?: ReactNode;
+  /** Cuts the title and the detail to this many lines each. */
+  lines?: number;
+  onPress?(): void;
+}
+
+/** One line of a `RowGroup` or a list. */
+export default function ListRow(props: Props) {
+  const { title, detail, icon, hue, leading, trailing, lines, onPress } = props;
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} hue={hue} /> : leading}
+      <Stack grow>
+        <AppText variant="heading" numberOfLines={lines}>
+          {title}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="small" tone="soft" numberOfLines={lines}>
+            {detail}
+          </AppText>
+        )}
+      </Stack>
+      {trailing ?? (onPress && <Icon name="chevron-forward" tone="faint" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    minHeight: theme.size.control,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+});

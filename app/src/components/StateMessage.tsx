@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { theme, type Hue } from '../constants/theme';
+import AppText from './AppText';
+import type { IconName } from './Icon';
+import IconTile from './IconTile';
+import Stack from './Stack';
+
+interface Props {
+  icon: IconName;
+  hue?: Hue;
+  title: string;
+  detail?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing else to show: empty, failed, offline or at a limit. */
+export default function StateMessage({ icon, hue, title, detail, children }: Props) {
+  return (
+    <Stack gap="md" align="center" justify="center" style={styles.area}>
+      <IconTile icon={icon} hue={hue} size={64} />
+      <AppText variant="question" align="center" role="heading">
+        {title}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText tone="soft" align="center">
+          {detail}
+        </AppText>
+      )}
+      <Stack gap="sm" style={styles.actions}>
+        {children}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, padding: theme.space.lg },
+  actions: { alignSelf: 'stretch', marginTop: theme.space.xs },
+});

@@ -1,0 +1,54 @@
+import type { Certification } from '@certspar/core';
+import { useCertificationSearch } from '../../hooks/useCertificationSearch';
+import AppText from '../AppText';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import PagedList from '../PagedList';
+import SearchBox from '../SearchBox';
+import StateMessage from '../StateMessage';
+
+interface Props {
+  query: string;
+  onChangeQuery(query: string): void;
+  onChoose(certification: Certification): void;
+}
+
+/** The code and version tell two editions of one exam apart. */
+function describe({ issuer, code, syllabusVersion }: Certification): string {
+  const isCodeInVersion = code !== null && syllabusVersion?.includes(code);
+  return [issuer, !isCodeInVersion && code, syllabusVersion].filter(Boolean).join(' · ');
+}
+
+export default function CertificationSearch({ query, onChangeQuery, onChoose }: Props) {
+  const results = useCertificationSearch(query);
+  return (
+    <>
+      <SearchBox
+        label="Search certifications"
+        placeholder="Exam name or code"
+        value={query}
+        onChangeText={onChangeQuery}
+      />
+      <PagedList
+        source={results}
+        header={results.data && !query ? <AppText variant="label">Suggested</AppText> : undefined}
+        renderItem={(certification) => (
+          <Card flush>
+            <ListRow
+              title={certification.name}
+              detail={describe(certification)}
+              onPress={() => onChoose(certification)}
+            />
+          </Card>
+        )}
+        empty={
+          <StateMessage
+            icon="search"
+            title="No certification matches"
+            detail="Try its code, its issuer or fewer words."
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+// Expo writes these into the bundle when it is built.
+declare const process: { env: { EXPO_PUBLIC_API_URL?: string } };

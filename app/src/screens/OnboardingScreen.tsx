@@ -1,0 +1,39 @@
+import type { User } from '@certspar/core';
+import ProfileFormFields from '../components/account/ProfileFormFields';
+import Button from '../components/Button';
+import ErrorNotice from '../components/ErrorNotice';
+import Screen from '../components/Screen';
+import TopBar from '../components/TopBar';
+import { useAccountSync } from '../hooks/useAccountSync';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { useAccountStore } from '../store/useAccountStore';
+
+interface Props {
+  user: User;
+}
+
+export default function OnboardingScreen({ user }: Props) {
+  useAccountSync();
+  const signOut = useAccountStore((account) => account.signOut);
+  const { form, save, isSaving, error } = useProfileForm(user);
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          eyebrow="One last step"
+          title="Your goal"
+          trailing={<Button label="Sign out" kind="quiet" compact onPress={signOut} />}
+        />
+      }
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label="Start studying" busy={isSaving} onPress={save} />
+        </>
+      }
+    >
+      <ProfileFormFields control={form.control} />
+    </Screen>
+  );
+}

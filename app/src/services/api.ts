@@ -1,0 +1,28 @@
+import type { AxiosRequestConfig } from 'axios';
+import { ApiError, sendRequest } from './http';
+import { bearerHeader, currentSession, renewSession, signedOut } from './session';
+
+/** Runs `send` with the session's header, and once more with a fresh one after a 401. */
+export async function withSession<Reply>(
+  send: (headers: Record<string, string>) => Promise<Reply>,
+): Promise<Reply> {
+  const session = currentSession();
+  try {
+    return await send(bearerHeader(session));
+  } catch (error) {
+    if (!session || !(error instanceof ApiError) || error.status !== 401) throw error;
+    return send(bearerHeader(await renewSession(session)));
+  }
+}
+
+interface Call extends AxiosRequestConfig {
+  /** Sends nothing unless this user is the one signed in. */
+  onlyAs?: string;
+}
+
+export async function callApi<Reply = void>({ onlyAs, ...config }: Call): Promise<Reply> {
+  if (onlyAs && onlyAs !== currentSession()?.userId) throw signedOut();
+  return withSession((headers) =>
+    sendRequest<Reply>({ ...config, headers: { ...config.headers, ...headers } }),
+  );
+}

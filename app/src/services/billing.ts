@@ -1,0 +1,3 @@
+export interface BillingService {
+  status(): Promise<unknown>;
+}

@@ -1,0 +1,3 @@
+export interface PushService {
+  register(): Promise<boolean>;
+}
