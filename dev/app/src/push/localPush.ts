@@ -1,0 +1,3 @@
+import type { PushService } from '@certspar/app/src/services/push';
+
+export const createLocalPush = (): PushService | undefined => undefined;

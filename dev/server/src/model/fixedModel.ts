@@ -1,0 +1,5 @@
+import type { LanguageModel } from '@certspar/server/ai/model';
+
+export function createFixedModel(): LanguageModel {
+  return { complete: () => Promise.reject(new Error('The fixed model has no reply to this.')) };
+}

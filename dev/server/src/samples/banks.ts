@@ -1,0 +1,3 @@
+import type { Context } from '@certspar/server/context';
+
+export const seedBanks: (context: Context) => Promise<void> = async () => {};

@@ -1,0 +1,4 @@
+import type { Context } from '@certspar/server/context';
+import type { Learner } from '@certspar/server/db/tables/accounts';
+
+export const seedSeasons: (context: Context, learners: Learner[]) => Promise<void> = async () => {};
