@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{core,server,dev/server,e2e}/**/*.test.ts'],
     globalSetup: 'server/test/requireDatabase.ts',
+    // With the test servers' small pools, this stays inside PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

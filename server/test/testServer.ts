@@ -20,6 +20,7 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
   const mailbox = await startMailbox();
   const settings = readSettings(settingsSchema, {
     DATABASE_URL: database?.url,
+    DATABASE_POOL_SIZE: '6',
     PORT: '0',
     AUTH_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.url,
