@@ -41,3 +41,13 @@ export const bankStatusSchema = z.object({
   message: z.string().nullable(),
 });
 export type BankStatus = z.infer<typeof bankStatusSchema>;
+
+/** How many questions an empty bank is asked for first: one practice set. */
+export const FIRST_BATCH = 10;
+
+export const bankQuerySchema = z.object({
+  needed: z.coerce.number().int().min(1).max(50).default(FIRST_BATCH),
+  /** Counts only this section's questions. */
+  sectionId: idSchema.optional(),
+});
+export type BankQuery = z.infer<typeof bankQuerySchema>;
