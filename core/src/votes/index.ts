@@ -1,1 +1,2 @@
-export {};
+export * from './removal';
+export * from './schemas';

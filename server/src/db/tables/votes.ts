@@ -1,1 +1,13 @@
-export type VoteTables = Record<never, never>;
+import type { VoteReason, VoteValue } from '@certspar/core';
+import type { Generated } from 'kysely';
+
+export interface VoteTables {
+  votes: {
+    userId: string;
+    questionId: string;
+    value: VoteValue;
+    reason: VoteReason | null;
+    overruled: Generated<boolean>;
+  };
+  removals: { questionId: string; cause: 'votes' | 'operator' | 'syllabus'; removedAt: Date };
+}
