@@ -1,1 +1,4 @@
-export {};
+export * from './calendar';
+export * from './elo';
+export * from './schemas';
+export * from './standings';

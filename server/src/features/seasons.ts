@@ -1,3 +1,5 @@
+import { rollSeasonsJob } from '../jobs/rollSeasons';
+import { rankingRoutes } from '../routes/rankings';
 import type { Feature } from './feature';
 
-export const seasons: Feature = { routes: [] };
+export const seasons: Feature = { routes: [rankingRoutes], jobs: [rollSeasonsJob] };
