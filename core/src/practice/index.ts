@@ -1,1 +1,3 @@
-export {};
+export * from './attemptSchemas';
+export * from './review';
+export * from './streak';

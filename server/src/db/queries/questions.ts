@@ -29,6 +29,7 @@ export function listBankEntries(db: Db, certId: string) {
   return db
     .selectFrom('questions')
     .select(['id', 'sectionId', 'short', 'battleOnly'])
+    .select(sql<number>`slot`.as('slot'))
     .select(sql<number>`length(stem) + length(array_to_string(choices, ''))`.as('length'))
     .where('certId', '=', certId)
     .where('status', '=', 'active')
