@@ -1,9 +1,11 @@
+import { existsSync } from 'node:fs';
 import { Refusal, SetupError } from './errors';
 
 const SHUTDOWN_LIMIT_MS = 15_000;
 
-/** Runs an entry point, so that a mistake in its setup or input ends in one plain message. */
+/** Runs an entry point with the .env file loaded. A mistake in its setup ends in a plain message. */
 export async function runProgram(main: () => Promise<unknown>): Promise<void> {
+  if (existsSync('.env')) process.loadEnvFile();
   try {
     await main();
   } catch (error) {
