@@ -1,3 +1,14 @@
+import { pruneUploadsJob } from '../jobs/pruneUploads';
+import { serveCommunity } from '../realtime/community';
+import { conversationRoutes } from '../routes/conversations';
+import { imageRoutes } from '../routes/images';
+import { moderationRoutes } from '../routes/moderation';
+import { postRoutes } from '../routes/posts';
+import { safetyRoutes } from '../routes/safety';
 import type { Feature } from './feature';
 
-export const community: Feature = { routes: [] };
+export const community: Feature = {
+  routes: [postRoutes, imageRoutes, conversationRoutes, safetyRoutes, moderationRoutes],
+  jobs: [pruneUploadsJob],
+  realtime: serveCommunity,
+};
