@@ -1,8 +1,9 @@
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { BaseLogger } from 'pino';
 import { ZodError } from 'zod';
+import { namesDeletedUser } from './db/deletedUser';
 import { isDatabaseOutage } from './db/outage';
-import { invalidInput, Refusal } from './errors';
+import { invalidInput, notFound, Refusal } from './errors';
 
 const HTTP_ERROR_CODES: Record<number, string> = { 413: 'too_large', 415: 'unsupported_type' };
 
@@ -25,6 +26,7 @@ export function toRefusal(error: unknown, log: Pick<BaseLogger, 'error'>): Refus
     const status = Number(error.statusCode);
     return new Refusal(status, HTTP_ERROR_CODES[status] ?? 'invalid_input', error.message);
   }
+  if (namesDeletedUser(error)) return notFound('account');
   log.error({ err: error }, 'call failed');
   return isDatabaseOutage(error)
     ? new Refusal(503, 'unavailable', 'Certspar is briefly unavailable. Try again in a moment.')

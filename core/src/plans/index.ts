@@ -1,1 +1,4 @@
 export * from './allowances';
+export * from './offers';
+export * from './prices';
+export * from './schemas';

@@ -1,3 +1,5 @@
+import { checkSubscriptionsJob } from '../jobs/checkSubscriptions';
+import { membershipRoutes } from '../routes/membership';
 import type { Feature } from './feature';
 
-export const plans: Feature = { routes: [] };
+export const plans: Feature = { routes: [membershipRoutes], jobs: [checkSubscriptionsJob] };

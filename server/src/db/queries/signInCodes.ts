@@ -42,6 +42,10 @@ export async function deleteCode(db: Db, id: number): Promise<void> {
   await db.deleteFrom('signInCodes').where('id', '=', id).execute();
 }
 
+export async function deleteCodesOf(db: Db, emailHash: Buffer): Promise<void> {
+  await db.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
+}
+
 export async function deleteOldCodes(db: Db): Promise<void> {
   await sql`delete from sign_in_codes where created_at < now() - interval '1 day'`.execute(db);
 }

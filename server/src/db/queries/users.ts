@@ -19,6 +19,20 @@ export function updateUser(db: Db, id: string, change: Updateable<AccountTables[
   return db.updateTable('users').set(change).where('id', '=', id).returningAll().executeTakeFirst();
 }
 
+/** Until the transaction ends, nothing else can change the user or add a row that names them. */
+export function lockUser(transaction: Db, id: string): Promise<Learner | undefined> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}
+
 export function findUserByIdentity(db: Db, { issuer, subject }: Omit<SocialIdentity, 'userId'>) {
   return db
     .selectFrom('socialIdentities')

@@ -1,8 +1,15 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE, type CodeSignIn, type SignedIn } from '@certspar/core';
 import type { Context } from '../../context';
+import type { Db } from '../../db/connection';
 import { takeTurn } from '../../db/queries/locks';
-import { countUnusedCodes, deleteCode, insertCode, tryCode } from '../../db/queries/signInCodes';
+import {
+  countUnusedCodes,
+  deleteCode,
+  deleteCodesOf,
+  insertCode,
+  tryCode,
+} from '../../db/queries/signInCodes';
 import { rateLimited, Refusal } from '../../errors';
 import { signInLetter } from '../../mail/signInLetter';
 import { enrol } from './profile';
@@ -54,4 +61,9 @@ export async function signInWithCode(
     throw new Refusal(400, 'wrong_code', message);
   }
   return openSession(context, await enrol(context.db, email));
+}
+
+/** Codes belong to an address and not to an account, so no foreign key removes them. */
+export function forgetSignInCodes(context: Context, transaction: Db, email: string): Promise<void> {
+  return deleteCodesOf(transaction, keyedHash(context, email));
 }

@@ -1,0 +1,22 @@
+import type { Context } from '../../context';
+import { deleteUser, lockUser } from '../../db/queries/users';
+import { askStore } from '../plans/askStore';
+import { withdrawFromSeasons } from '../seasons/ratings';
+import { forgetSignInCodes } from './emailSignIn';
+import { SESSIONS_ENDED } from './sessions';
+
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  // Billing stops first, so that nobody goes on paying for an account that is gone.
+  if (context.billingVerifier) await askStore(context, (store) => store.cancel(userId));
+
+  await context.db.transaction().execute(async (transaction) => {
+    // The lock keeps new rows from naming the account while it is being erased.
+    const learner = await lockUser(transaction, userId);
+    if (!learner) return;
+    if (learner.email) await forgetSignInCodes(context, transaction, learner.email);
+    await withdrawFromSeasons(transaction, userId, context.clock.now());
+    // Foreign keys take the rest with it, tokens included.
+    await deleteUser(transaction, userId);
+  });
+  await context.bus.publish(SESSIONS_ENDED, { userId });
+}
