@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { deleteUser, lockUser } from '../../db/queries/users';
+import { eraseCommunityData } from '../community/erasure';
 import { askStore } from '../plans/askStore';
 import { withdrawFromSeasons } from '../seasons/ratings';
 import { forgetSignInCodes } from './emailSignIn';
@@ -14,6 +15,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     const learner = await lockUser(transaction, userId);
     if (!learner) return;
     if (learner.email) await forgetSignInCodes(context, transaction, learner.email);
+    await eraseCommunityData(transaction, userId);
     await withdrawFromSeasons(transaction, userId, context.clock.now());
     // Foreign keys take the rest with it, tokens included.
     await deleteUser(transaction, userId);
