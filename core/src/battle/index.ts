@@ -1,1 +1,11 @@
-export {};
+export * from './advance';
+export * from './draw';
+export * from './lobbySchemas';
+export * from './pairing';
+export { hasHostNews, isHostDown, type Outage, type OutageLookup } from './presence';
+export * from './rules';
+export * from './schemas';
+export { isAbandoned, pointsWith, totalsOf } from './scoring';
+export { isPlayedOut, isQuestionOpen, openingState } from './state';
+export type { BattleState, SeatClaim, BattleOutcome } from './state';
+export * from './views';
