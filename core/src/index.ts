@@ -6,6 +6,7 @@ export * from './common/random';
 export * from './common/schemas';
 export * from './common/text';
 export * from './community';
+export * from './operations/schemas';
 export * from './plans';
 export * from './practice';
 export * from './questions';

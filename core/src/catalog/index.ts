@@ -1,2 +1,5 @@
+export * from './entries';
 export * from './schemas';
+export * from './search';
+export * from './sectionMatching';
 export * from './weights';

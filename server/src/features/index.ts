@@ -4,13 +4,14 @@ import { catalog } from './catalog';
 import { community } from './community';
 import type { Feature } from './feature';
 import { generation } from './generation';
+import { operations } from './operations';
 import { plans } from './plans';
 import { practice } from './practice';
 import { seasons } from './seasons';
 import { study } from './study';
 import { votes } from './votes';
 
-export const FEATURES: Feature[] = [
+const PRODUCT: Feature[] = [
   accounts,
   catalog,
   generation,
@@ -22,3 +23,5 @@ export const FEATURES: Feature[] = [
   community,
   plans,
 ];
+
+export const FEATURES = [...PRODUCT, operations(PRODUCT)];

@@ -1,11 +1,15 @@
 import { Command, CommanderError } from 'commander';
 import { Refusal, SetupError } from '../errors';
 import type { Environment } from '../settings';
+import { catalogCommands } from './catalogCommands';
+import { jobCommands } from './jobCommands';
+import { roleCommands } from './roleCommands';
+import { scrutinyCommands } from './scrutinyCommands';
 import { harmless } from './terminal';
 import { createTools, type Commands } from './tools';
 
-const COMMANDS: Commands[] = [];
-const QUESTION_COMMANDS: Commands[] = [];
+const COMMANDS: Commands[] = [catalogCommands, roleCommands, jobCommands];
+const QUESTION_COMMANDS: Commands[] = [scrutinyCommands];
 
 interface Output {
   writeOut(text: string): void;

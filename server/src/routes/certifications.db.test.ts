@@ -51,10 +51,16 @@ it('tells two versions of one exam apart', async () => {
 it('suggests the fullest banks first', async () => {
   await seedQuestions(server.db, 'pmi-pmp', 3);
   await seedQuestions(server.db, 'nclex-rn', 5);
+  server.setNow(Date.now() + 60_000);
   expect((await idsFor('')).slice(0, 2)).toEqual(['nclex-rn', 'pmi-pmp']);
 });
 
 it('lists a syllabus in order', async () => {
   const { body } = await server.guest.get('/v1/certifications/aws-clf');
   expect(body.sections.map(({ weight }) => weight)).toEqual([24, 30, 34, 12]);
+});
+
+it('gives the total on a page past the end', async () => {
+  const { body } = await server.guest.get('/v1/certifications?cursor=900');
+  expect(body).toEqual({ items: [], total: 235, nextCursor: null });
 });

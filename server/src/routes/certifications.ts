@@ -5,9 +5,11 @@ import {
   syllabusSchema,
 } from '@certspar/core';
 import type { Routes } from '../http/createApi';
-import { requireSyllabus, searchCatalog } from '../services/catalog/lookup';
+import { requireSyllabus } from '../services/catalog/lookup';
+import { createCatalogSearch } from '../services/catalog/search';
 
-export const certificationRoutes: Routes = (api, { db }) => {
+export const certificationRoutes: Routes = (api, context) => {
+  const search = createCatalogSearch(context);
   const config = { access: 'guest' } as const;
 
   api.get(
@@ -20,7 +22,7 @@ export const certificationRoutes: Routes = (api, { db }) => {
         response: { 200: certificationPageSchema },
       },
     },
-    ({ query }) => searchCatalog(db, query),
+    ({ query }) => search(query),
   );
 
   api.get(
@@ -33,6 +35,6 @@ export const certificationRoutes: Routes = (api, { db }) => {
         response: { 200: syllabusSchema },
       },
     },
-    ({ params }) => requireSyllabus(db, params.id),
+    ({ params }) => requireSyllabus(context.db, params.id),
   );
 };

@@ -20,6 +20,7 @@ create table users (
   freeze_used_week text,
   created_at timestamptz not null default now()
 );
+create index on users (email) where role = 'operator';
 
 create table social_identities (
   issuer text not null,

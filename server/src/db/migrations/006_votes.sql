@@ -49,3 +49,7 @@ create table removals (
   cause text not null check (cause in ('votes', 'operator', 'syllabus')),
   removed_at timestamptz not null
 );
+create index on removals (removed_at, question_id);
+
+-- For the operator's view of how each question was answered.
+create index on attempts (question_id);

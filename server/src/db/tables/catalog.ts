@@ -1,18 +1,20 @@
 import type { CatalogEntry } from '@certspar/core';
-import type { Generated } from 'kysely';
+
+export type CertificationRow = Omit<CatalogEntry, 'sections'>;
+
+export interface SectionRow {
+  id: string;
+  certId: string;
+  name: string;
+  position: number;
+  weight: number | null;
+  topics: string[];
+  active: boolean;
+}
 
 export interface CatalogTables {
-  certifications: Omit<CatalogEntry, 'sections'> & {
-    active: Generated<boolean>;
-    searchText: string;
-  };
-  sections: {
-    id: Generated<string>;
-    certId: string;
-    name: string;
-    position: number;
-    weight: number | null;
-    topics: string[];
-    active: Generated<boolean>;
-  };
+  certifications: CertificationRow;
+  sections: SectionRow;
+  /** One row, written only by the trigger on certifications. */
+  catalogVersion: { version: number };
 }

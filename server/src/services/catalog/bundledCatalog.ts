@@ -1,21 +1,34 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { catalogEntrySchema, type CatalogEntry } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { insertNewCertifications } from '../../db/queries/certifications';
+import { storeEntries, type StoredEntry } from '../../db/queries/catalogEntries';
+import { listSearchableCertifications } from '../../db/queries/certifications';
 import { CATALOG_FOLDER } from '../../paths';
+import { checkDrafts, refuseProblems } from './drafts';
+import { readJsonLines } from './files/jsonLines';
+import { problemsOf, revise } from './revision';
+import { inCatalogTurn } from './turn';
 
-export async function readBundledCatalog(): Promise<CatalogEntry[]> {
+export async function readBundledCatalog(): Promise<StoredEntry[]> {
   const files = (await readdir(CATALOG_FOLDER)).filter((file) => file.endsWith('.jsonl'));
-  const texts = await Promise.all(
-    files.map((file) => readFile(new URL(file, CATALOG_FOLDER), 'utf8')),
+  const read = await Promise.all(
+    files.map(async (file) =>
+      readJsonLines(await readFile(new URL(file, CATALOG_FOLDER), 'utf8'), `${file}, line`),
+    ),
   );
-  return texts
-    .flatMap((text) => text.split('\n').filter(Boolean))
-    .map((line) => catalogEntrySchema.parse(JSON.parse(line)));
+  const drafts = checkDrafts({
+    drafts: read.flatMap((file) => file.drafts),
+    problems: read.flatMap((file) => file.problems),
+  });
+  refuseProblems(drafts.flatMap((draft) => problemsOf(draft)));
+  return drafts.map((draft) => revise(draft).entry);
 }
 
 /** Adds only certifications that the database lacks, so a restart never undoes an edit. */
 export async function loadBundledCatalog({ db }: DataContext): Promise<void> {
   const entries = await readBundledCatalog();
-  await db.transaction().execute((transaction) => insertNewCertifications(transaction, entries));
+  await inCatalogTurn(db, async (transaction) => {
+    const known = new Set((await listSearchableCertifications(transaction)).map(({ id }) => id));
+    const missing = entries.filter(({ id }) => !known.has(id));
+    if (missing.length > 0) await storeEntries(transaction, missing);
+  });
 }

@@ -1,23 +1,7 @@
-import type {
-  Certification,
-  CertificationPage,
-  CertificationQuery,
-  Syllabus,
-} from '@certspar/core';
+import type { Certification, Syllabus } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import {
-  findCertification,
-  findSyllabus,
-  searchCertifications,
-} from '../../db/queries/certifications';
+import { findCertification, findSyllabus } from '../../db/queries/certifications';
 import { notFound, Refusal } from '../../errors';
-
-export async function searchCatalog(db: Db, query: CertificationQuery): Promise<CertificationPage> {
-  const items = await searchCertifications(db, query);
-  const total = items[0]?.total ?? 0;
-  const next = query.cursor + items.length;
-  return { items, total, nextCursor: next < total ? String(next) : null };
-}
 
 export async function requireSyllabus(db: Db, certId: string): Promise<Syllabus> {
   const syllabus = await findSyllabus(db, certId);
