@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { theme, type Space } from '../constants/theme';
-import { useOnline } from '../hooks/useOnline';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { Loadable, Paged } from '../hooks/useServerData';
 import DataView from './DataView';
 import ErrorNotice from './ErrorNotice';
@@ -18,13 +18,7 @@ interface Props<Item> {
 /** A long list with its four states, pull to refresh, and more pages as it scrolls. */
 export default function PagedList<Item extends { id: string | number }>(props: Props<Item>) {
   const { source, renderItem, empty, header, gap = 'sm' } = props;
-  const [isPulled, setPulled] = useState(false);
-  const isOnline = useOnline();
-
-  function refresh() {
-    setPulled(true);
-    void source.reload().finally(() => setPulled(false));
-  }
+  const refreshControl = usePullToRefresh(source.reload);
 
   const staleNotice = source.data && <ErrorNotice error={source.error} onRetry={source.reload} />;
   return (
@@ -36,13 +30,7 @@ export default function PagedList<Item extends { id: string | number }>(props: P
       ListHeaderComponent={header}
       ListEmptyComponent={<DataView source={source}>{() => empty}</DataView>}
       ListFooterComponent={source.isLoadingMore ? <Spinner /> : staleNotice}
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulled && isOnline}
-          onRefresh={refresh}
-          tintColor={theme.colors.accent}
-        />
-      }
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap: theme.space[gap] }]}
     />

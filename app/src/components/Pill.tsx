@@ -7,10 +7,11 @@ import Row from './Row';
 interface Props {
   label: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   hue?: Hue;
 }
 
-export default function Pill({ label, icon, hue }: Props) {
+export default function Pill({ label, icon, trailingIcon, hue }: Props) {
   const backgroundColor = hue ? theme.washes[hue] : theme.colors.raised;
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
@@ -18,6 +19,7 @@ export default function Pill({ label, icon, hue }: Props) {
       <AppText variant="smallStrong" tone={hue ?? 'soft'}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={12} tone={hue} />}
     </Row>
   );
 }
