@@ -36,3 +36,23 @@ export function listBankEntries(db: Db, certId: string) {
     .orderBy('id')
     .execute();
 }
+
+export async function listOldestPracticeIds(db: Db, certId: string, count: number) {
+  const rows = await db
+    .selectFrom('questions')
+    .select('id')
+    .where('certId', '=', certId)
+    .where('status', '=', 'active')
+    .where('battleOnly', '=', false)
+    .orderBy(sql`slot`)
+    .limit(count)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function listRemovedIds(db: Db, ids: readonly string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await sql<{ id: string }>`
+    select id from questions where id = any (${ids}::uuid[]) and status = 'removed'`.execute(db);
+  return rows.map(({ id }) => id);
+}

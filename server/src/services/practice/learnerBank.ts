@@ -1,0 +1,63 @@
+import { drawQuestions, type LocalDate } from '@certspar/core';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connection';
+import { findDrawFacts } from '../../db/queries/drawFacts';
+import { hasSeen } from '../../db/queries/seenQuestions';
+import { notFound } from '../../errors';
+import { bankIndex, type BankEntry } from '../bankIndex';
+
+const pools = new WeakMap<readonly BankEntry[], Map<string, BankEntry[]>>();
+
+/** A bank's practice questions by section, worked out once for each version of the bank. */
+function practicePool(entries: readonly BankEntry[]): Map<string, BankEntry[]> {
+  const known = pools.get(entries);
+  if (known) return known;
+  const pool = new Map<string, BankEntry[]>(entries.map(({ sectionId }) => [sectionId, []]));
+  for (const entry of entries) if (!entry.battleOnly) pool.get(entry.sectionId)?.push(entry);
+  pools.set(entries, pool);
+  return pool;
+}
+
+interface Asker {
+  userId: string;
+  certId: string;
+  today: LocalDate;
+}
+
+/** A certification's practice questions as they stand for one learner. */
+export async function openLearnerBank(context: Context, db: Db, { userId, certId, today }: Asker) {
+  const facts = await findDrawFacts(db, userId, certId, today);
+  if (!facts) throw notFound('certification');
+  const entries = await bankIndex(context, certId, { version: facts.bankVersion, transaction: db });
+  const pool = practicePool(entries);
+  const unwanted = new Set([...facts.votedBadIds, ...facts.liveIds]);
+  const isSeen = (entry: BankEntry) => hasSeen(facts.seen, entry);
+
+  const sections = facts.sections.map((section) => {
+    const questions = pool.get(section.id) ?? [];
+    const seen = questions.reduce((count, entry) => count + Number(isSeen(entry)), 0);
+    return { ...section, questions, size: questions.length, seen };
+  });
+
+  return {
+    facts,
+    sections,
+    isSeen,
+    use: {
+      activeCount: entries.length,
+      unseenCount: sections.reduce((count, { size, seen }) => count + size - seen, 0),
+    },
+    draw: (count: number, sectionId: string | null = null) =>
+      drawQuestions({
+        sections: sections.filter(({ id }) => sectionId === null || id === sectionId),
+        count,
+        random: context.random,
+        isSeen,
+        isLastResort: ({ id }) => unwanted.has(id),
+      }),
+    /** Leaves out the questions of the learner's live battle, whose keys must not be sent. */
+    sendable: (ids: readonly string[]) => ids.filter((id) => !facts.liveIds.includes(id)),
+  };
+}
+
+export type LearnerBank = Awaited<ReturnType<typeof openLearnerBank>>;

@@ -1,0 +1,44 @@
+import { OFFLINE_PACK, shiftDate, type OfflinePack, type PackRequest } from '@certspar/core';
+import type { Context } from '../../context';
+import { findQuestions, listRemovedIds } from '../../db/queries/questions';
+import type { Learner } from '../../db/tables/accounts';
+import { pickDailyQuestions } from './dailyQuestions';
+import { openLearnerBank } from './learnerBank';
+import { listReviewItems } from './review';
+import { learnerCalendar } from './today';
+
+/** What a device needs in order to go on studying for a few days without the server. */
+export async function buildOfflinePack(
+  context: Context,
+  learner: Learner,
+  { certId, heldIds }: PackRequest,
+): Promise<OfflinePack> {
+  const { db } = context;
+  const { today } = learnerCalendar(context, learner);
+  const bank = await openLearnerBank(context, db, { userId: learner.id, certId, today });
+  const { active, bankVersion, attemptCount } = bank.facts;
+
+  // A retired certification asks nothing new, but what was missed in it can still be reviewed.
+  const drawn = active ? bank.draw(OFFLINE_PACK.questions) : [];
+  const pool = () => bank.sections.flatMap(({ questions }) => questions);
+  const days = { from: today, count: OFFLINE_PACK.daysAhead + 1 };
+  const picks = active ? await pickDailyQuestions(context, certId, pool, days) : [];
+  const picked = await findQuestions(db, bank.sendable(picks.map(({ questionId }) => questionId)));
+  const dueBy = shiftDate(today, OFFLINE_PACK.daysAhead);
+
+  return {
+    certId,
+    today,
+    bankVersion,
+    attemptCount,
+    sections: bank.sections.map(({ questions, ...section }) => section),
+    questions: await findQuestions(db, bank.sendable(drawn.map(({ id }) => id))),
+    seenIds: bank.sendable(drawn.filter(bank.isSeen).map(({ id }) => id)),
+    reviews: await listReviewItems(db, learner.id, { certId, dueBy, withBattleOnly: false }),
+    dailies: picks.flatMap(({ date, questionId }) => {
+      const question = picked.find(({ id }) => id === questionId);
+      return question ? [{ date, question }] : [];
+    }),
+    removedIds: await listRemovedIds(db, heldIds),
+  };
+}
