@@ -1,0 +1,20 @@
+import { formatMoney, type Membership, type PlanPrice } from '@certspar/core';
+import { format } from 'date-fns/format';
+
+export const INTERVAL_NAMES = { month: 'Monthly', year: 'Yearly' } as const;
+
+export const planDay = (instant: string) => format(instant, 'd MMMM yyyy');
+
+export const priceWords = (price: PlanPrice) => `${formatMoney(price)} a ${price.interval}`;
+
+/** What happens to the plan next, or why it ended. */
+export function membershipNews({ plan, subscription }: Membership): string | null {
+  if (!subscription) return null;
+  const { isTrial, renewal, periodEndsAt } = subscription;
+  const day = planDay(periodEndsAt);
+  const reason = renewal === 'failed' ? 'A payment failed. ' : '';
+  const subject = isTrial ? 'Your trial' : 'Your subscription';
+  if (plan === 'free') return `${reason}${subject} ended on ${day}.`;
+  if (renewal === 'automatic') return `Renews on ${day}.`;
+  return `${reason}${subject} ends on ${day}. Then you return to Free.`;
+}
