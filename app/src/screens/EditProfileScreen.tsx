@@ -1,6 +1,50 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import ProfileFormFields from '../components/account/ProfileFormFields';
+import Button from '../components/Button';
+import AvatarEditor from '../components/community/AvatarEditor';
+import ConfirmSheet from '../components/ConfirmSheet';
+import ErrorNotice from '../components/ErrorNotice';
+import OfflineNotice from '../components/OfflineNotice';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
+import { useLearner } from '../hooks/useLearner';
+import { useLeave } from '../hooks/useLeave';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useProfileForm } from '../hooks/useProfileForm';
 
 export default function EditProfileScreen() {
-  return <Screen header={<TopBar leave="back" title="EditProfile" />}>{null}</Screen>;
+  const [isSaved, setSaved] = useState(false);
+  const { form, save, isSaving, error } = useProfileForm(useLearner(), () => setSaved(true));
+  const leaving = useLeaveGuard(form.formState.isDirty && !isSaved);
+
+  // Leaving waits for the render in which the guard has stood down.
+  const leave = useEffectEvent(useLeave());
+  useEffect(() => {
+    if (isSaved) leave();
+  }, [isSaved]);
+
+  return (
+    <Screen
+      header={<TopBar leave="back" title="Edit profile" />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label="Save" busy={isSaving} onPress={save} />
+        </>
+      }
+    >
+      <OfflineNotice consequence="Saving needs a connection." />
+      <AvatarEditor />
+      <ProfileFormFields control={form.control} />
+      {leaving && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          detail="What you changed here has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          {...leaving}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,71 @@
+import { PLAN_NAMES } from '@certspar/core';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import Avatar from '../components/Avatar';
+import IconButton from '../components/IconButton';
+import ListRow from '../components/ListRow';
+import DeleteAccountRow from '../components/profile/DeleteAccountRow';
+import SignOutRow from '../components/profile/SignOutRow';
+import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
+import { useLearner } from '../hooks/useLearner';
+import type { ScreenProps } from '../navigation/types';
 
-export default function ProfileScreen() {
-  return <Screen header={<TopBar title="Profile" />}>{null}</Screen>;
+export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+  const learner = useLearner();
+  const { displayName, email, plan, targetCertName, examDate, reminderTime } = learner;
+  const examDay = examDate ? format(parseISO(examDate), 'EEEE d MMMM yyyy') : 'Not set';
+  const edit = () => navigation.navigate('EditProfile');
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          title="Profile"
+          trailing={<IconButton icon="pencil" label="Edit profile" onPress={edit} />}
+        />
+      }
+    >
+      <RowGroup>
+        <ListRow
+          leading={<Avatar person={learner} size={56} hue="accent" />}
+          title={displayName}
+          detail={email ?? undefined}
+          onPress={edit}
+        />
+      </RowGroup>
+      <RowGroup label="Study">
+        <ListRow
+          icon="time"
+          title="History"
+          detail="The questions that you have answered"
+          onPress={() => navigation.navigate('History')}
+        />
+        <ListRow
+          icon="ribbon"
+          title="Target certification"
+          detail={targetCertName}
+          onPress={edit}
+        />
+        <ListRow icon="calendar" title="Exam date" detail={examDay} onPress={edit} />
+        <ListRow icon="notifications" title="Reminder time" detail={reminderTime} onPress={edit} />
+      </RowGroup>
+      <RowGroup label="Account">
+        <ListRow
+          icon="card"
+          title="Plan"
+          detail={PLAN_NAMES[plan]}
+          onPress={() => navigation.navigate('Plans')}
+        />
+        <ListRow
+          icon="ban"
+          title="Blocked users"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <SignOutRow />
+        <DeleteAccountRow />
+      </RowGroup>
+    </Screen>
+  );
 }

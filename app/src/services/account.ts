@@ -23,3 +23,4 @@ export const fetchProviders = () =>
 export const fetchMe = () => callApi<User>({ url: '/v1/me' });
 export const patchMe = (data: ProfileChange) =>
   callApi<User>({ method: 'PATCH', url: '/v1/me', data });
+export const deleteMe = () => callApi({ method: 'DELETE', url: '/v1/me' });
