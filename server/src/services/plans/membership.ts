@@ -64,10 +64,10 @@ export function recordStoreAnswer({ db, clock }: DataContext, answer: StoreAnswe
     if (!learner) throw unauthorized();
     const held = await findSubscription(transaction, learner.id);
     const now = clock.now();
-    if (held && isOldNews(answer, held, now)) return toMembership(learner, held, now);
     if (isSecondTrial(answer, learner, held)) {
       throw new Refusal(409, 'trial_used', 'This account has already had its free trial.');
     }
+    if (held && isOldNews(answer, held, now)) return toMembership(learner, held, now);
 
     const row = { ...source, ...subscription, periodEndsAt, checkAt: nextCheck(subscription, now) };
     const change = {
