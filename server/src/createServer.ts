@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import type { Context, ServerParts } from './context';
 import { SetupError } from './errors';
 import { FEATURES } from './features';
+import type { Stop } from './features/feature';
 import { createApi, type Api } from './http/createApi';
 import { startJobRunner, type JobRunner } from './jobs/runner';
 import { openData } from './openData';
@@ -34,13 +35,14 @@ export async function createServer(parts: ServerParts): Promise<CertsparServer> 
     FEATURES.map((feature) => feature.realtime?.(hub, context)),
   );
   let jobRunner: JobRunner | undefined;
+  let backgroundStops: Stop[] = [];
 
   async function close() {
     if (shutdown.signal.aborted) return;
     shutdown.abort();
     await Promise.all(realtimeStops.map((stop) => stop?.()));
     hub.close();
-    await Promise.all([api.close(), jobRunner?.stop()]);
+    await Promise.all([api.close(), jobRunner?.stop(), ...backgroundStops.map((stop) => stop())]);
     await data.close();
   }
 
@@ -48,6 +50,9 @@ export async function createServer(parts: ServerParts): Promise<CertsparServer> 
     jobRunner = await startJobRunner(
       context,
       FEATURES.flatMap((feature) => feature.jobs ?? []),
+    );
+    backgroundStops = await Promise.all(
+      FEATURES.flatMap((feature) => feature.background?.(context) ?? []),
     );
     try {
       return await api.listen({ host: settings.HOST, port: settings.PORT });

@@ -30,6 +30,9 @@ const DEV_DEFAULTS = {
   LOG_LEVEL: 'warn',
 };
 
+// The stand-in model costs nothing, so someone who tries every certification is never stopped.
+const STAND_IN_LIMITS = { AI_DAILY_CALLS: '1000000', GUEST_BANKS_PER_HOUR: '1000' };
+
 interface DevServerOptions {
   /** The name by which the app reaches this machine. */
   publicHost?: string;
@@ -44,7 +47,9 @@ export async function startDevServer(variables: Environment, options: DevServerO
   const databaseUrl = await prepareDevDatabase(environment);
   const mailbox = await startMailbox(onLetter);
   const identity = await startIdentityProvider(environment.HOST ?? '127.0.0.1', publicHost);
+  const hasRealModel = Boolean(environment.AI_BASE_URL);
   const settings = readSettings(settingsSchema, {
+    ...(!hasRealModel && STAND_IN_LIMITS),
     ...environment,
     DATABASE_URL: databaseUrl,
     SMTP_URL: mailbox.url,
@@ -53,7 +58,6 @@ export async function startDevServer(variables: Environment, options: DevServerO
 
   const clock = new SettableClock();
   const billing = createLocalBilling();
-  const hasRealModel = Boolean(environment.AI_BASE_URL);
   const server = await createServer({
     settings,
     clock,

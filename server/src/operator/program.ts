@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { Refusal, SetupError } from '../errors';
 import type { Environment } from '../settings';
 import { catalogCommands } from './catalogCommands';
+import { generationCommands } from './generationCommands';
 import { jobCommands } from './jobCommands';
 import { roleCommands } from './roleCommands';
 import { scrutinyCommands } from './scrutinyCommands';
@@ -9,7 +10,7 @@ import { harmless } from './terminal';
 import { createTools, type Commands } from './tools';
 
 const COMMANDS: Commands[] = [catalogCommands, roleCommands, jobCommands];
-const QUESTION_COMMANDS: Commands[] = [scrutinyCommands];
+const QUESTION_COMMANDS: Commands[] = [generationCommands, scrutinyCommands];
 
 interface Output {
   writeOut(text: string): void;

@@ -1,3 +1,31 @@
 import type { Context } from '@certspar/server/context';
+import { listActiveBanks } from '@certspar/server/db/queries/banks';
+import { growBank } from '@certspar/server/services/banks/demand';
 
-export const seedBanks: (context: Context) => Promise<void> = async () => {};
+const FULL_SIZE = 60;
+
+/** The certifications for which the stand-in has the most questions. */
+export const FULLEST_BANKS = [
+  'aws-clf',
+  'aws-saa',
+  'microsoft-az-900',
+  'comptia-security-plus',
+  'comptia-network-plus',
+  'cisco-ccna',
+  'isc2-cissp',
+  'cncf-cka',
+  'pmi-pmp',
+  'finra-sie',
+  'nclex-rn',
+  'jp-it-passport',
+];
+
+/** Only places the orders. The banks fill once the server listens, and Welcome then suggests them. */
+export async function seedBanks(context: Context): Promise<void> {
+  const banks = await listActiveBanks(context.db, FULLEST_BANKS);
+  const filled = banks
+    .filter(({ peakCount }) => peakCount >= FULL_SIZE)
+    .map(({ certId }) => certId);
+  const unfilled = FULLEST_BANKS.filter((certId) => !filled.includes(certId));
+  await Promise.all(unfilled.map((certId) => growBank(context, certId, FULL_SIZE)));
+}

@@ -15,12 +15,18 @@ create table questions (
   status text not null default 'active' check (status in ('active', 'removed')),
   good_votes integer not null default 0 check (good_votes >= 0),
   bad_votes integer not null default 0 check (bad_votes >= 0),
+  -- Its key without case or spacing. Only questions that share one can repeat each other.
+  key_group text not null default '',
+  -- What a guesser who always picks the longest choice, or the shortest, gains by it.
+  longest_points smallint not null default 0,
+  shortest_points smallint not null default 0,
   model text not null,
   prompt_version text not null,
   syllabus_version text,
   created_at timestamptz not null default now()
 );
 create index on questions (cert_id, section_id);
+create index on questions (cert_id, key_group);
 
 -- Each bank's size, and a version that moves whenever its questions come or go, so that an instance
 -- can tell in one look whether what it remembers of the bank still holds.
@@ -28,7 +34,11 @@ create table banks (
   cert_id text primary key references certifications,
   version bigint not null default 1,
   active_count integer not null,
-  practice_count integer not null
+  practice_count integer not null,
+  -- The most that it has held, which is what it grows back to after removals.
+  peak_count integer not null default 0,
+  longest_points integer not null default 0,
+  shortest_points integer not null default 0
 );
 
 create function recount_banks(cert_ids text[]) returns void language sql as $$
@@ -37,8 +47,9 @@ create function recount_banks(cert_ids text[]) returns void language sql as $$
   select distinct unnest(cert_ids), 0, 0 order by 1
   on conflict (cert_id) do update set version = banks.version + 1;
 
-  update banks set (active_count, practice_count) = (
-    select count(*), count(*) filter (where not battle_only)
+  update banks set (active_count, practice_count, peak_count, longest_points, shortest_points) = (
+    select count(*), count(*) filter (where not battle_only), greatest(banks.peak_count, count(*)),
+           coalesce(sum(longest_points), 0), coalesce(sum(shortest_points), 0)
     from questions where cert_id = banks.cert_id and status = 'active'
   )
   where cert_id = any (cert_ids);
@@ -72,5 +83,6 @@ create table glossary_terms (
   term text not null check (term <> ''),
   definition text not null check (definition <> ''),
   folded_term text not null,
+  folded_definition text not null default '',
   unique (cert_id, folded_term)
 );

@@ -1,0 +1,26 @@
+const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"|[{}]/g;
+
+function parseObject(json: string): object {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return {};
+  }
+}
+
+/**
+ * Every whole JSON object in a reply that has the given field. What surrounds them does not matter:
+ * chatter, a code fence, a wrapper or none, a broken neighbour, or an end that never came.
+ */
+export function findObjects(reply: string, field: string): object[] {
+  const text = reply.slice(reply.indexOf('{'));
+  const starts: number[] = [];
+  const found: object[] = [];
+  for (const { 0: token, index } of text.matchAll(STRING_OR_BRACE)) {
+    if (token === '{') starts.push(index);
+    if (token !== '}' || starts.length === 0) continue;
+    const object = parseObject(text.slice(starts.pop(), index + 1));
+    if (field in object) found.push(object);
+  }
+  return found;
+}
