@@ -17,9 +17,11 @@ interface SeasonTable extends RatingTotals {
   history: RatingPoint[];
 }
 
-/** One statement, so that every figure comes from the same moment. Nothing in it reads a whole season. */
+/** One statement, so that all figures are of one moment. No part of it reads a whole season. */
 export async function findSeasonTable(db: Db, { certId, isoWeek }: SeasonKey, userId: string) {
-  const inSeason = sql`cert_id = ${certId} and iso_week = ${isoWeek}`;
+  // Subqueries hide the values from the planner. A new week is missing from its statistics, so it
+  // would take the season for empty and plan every call afresh.
+  const inSeason = sql`cert_id = (select ${certId}) and iso_week = (select ${isoWeek})`;
   const { rows } = await sql<SeasonTable>`
     with own as (
       select rating, wins, losses, draws from rank_entries where user_id = ${userId} and ${inSeason}
@@ -34,11 +36,11 @@ export async function findSeasonTable(db: Db, { certId, isoWeek }: SeasonKey, us
     top as (
       select user_id as "userId", display_name as "displayName", avatar_url as "avatarUrl",
         rating, wins, losses, draws
-      from (
-        select * from rank_entries where ${inSeason}
-        order by rating desc, id limit ${sql.lit(RANKINGS_SIZE)}
-      ) entry
-      left join users on users.id = user_id
+      from top_rank_entries(${certId}, ${isoWeek}, ${RANKINGS_SIZE}) entry
+      -- The limit keeps this a lookup for each row. A plain join may read every user.
+      left join lateral (
+        select display_name, avatar_url from users where users.id = user_id limit 1
+      ) person on true
       order by rating desc, entry.id
     ),
     history as (

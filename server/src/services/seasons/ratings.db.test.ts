@@ -21,7 +21,8 @@ const deleteAccount = ({ id }) =>
 
 // Each test has a season to itself.
 let weeks = 0;
-beforeEach(() => server.setNow(Date.parse('2027-03-03T12:00Z') + weeks++ * 7 * DAY_MS));
+const startNextSeason = () => server.setNow(Date.parse('2027-03-03T12:00Z') + weeks++ * 7 * DAY_MS);
+beforeEach(startNextSeason);
 
 test('a win between newcomers gives 1516 and 1484, in that certification only', async () => {
   const [ann, bo] = await learners(2);
@@ -58,6 +59,22 @@ test('a battle against an account that is gone stays unrated and enters nobody',
   await deleteAccount(bo);
   expect(await play([ann, bo])).toBeNull();
   expect(await rankingsOf(ann)).toMatchObject({ players: 0, items: [], me: null });
+});
+
+test('a deleted account leaves the running table and keeps its place in the frozen one', async () => {
+  const [leaver, ann] = await learners(2);
+  await play([leaver, ann]);
+  const { me } = await rankingsOf(ann);
+  startNextSeason();
+  await play([leaver, ann]);
+  await deleteAccount(leaver);
+
+  expect(await rankingsOf(ann)).toMatchObject({ players: 1, me: { rank: 1, rating: 1484 } });
+  expect(await rankingsOf(ann, 'previous')).toMatchObject({
+    players: 2,
+    me,
+    items: [{ rank: 1, userId: null, displayName: 'Deleted user' }, { userId: ann.id }],
+  });
 });
 
 test('a settlement does not wait for an open one that ends on the same ratings', async () => {
