@@ -51,7 +51,11 @@ export default function RatingGraph({ entry, history, season }: Props) {
           {recordOf(entry)}
         </AppText>
       </Row>
-      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        testID="graph"
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {width > 0 && (
           <LineChart
             accessibilityLabel={`Rating over ${counted(history.length, 'battle')}: ${range}`}
