@@ -10,11 +10,8 @@ import Fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { toRefusal } from '../refusals';
@@ -40,6 +37,15 @@ function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyRepl
   return reply.status(status).send({ error: { code, message } } satisfies ErrorReply);
 }
 
+/** A reply passes through its schema, so a field that the schema does not list never leaves. */
+function replySerializer({ schema }: { schema: ZodType }) {
+  return (reply: unknown) => {
+    const { data, error } = schema.safeParse(reply);
+    if (error) throw new Error(`A reply does not fit its schema: ${error.message}`);
+    return JSON.stringify(data);
+  };
+}
+
 export async function createApi(context: Context): Promise<Api> {
   const { CORS_ORIGINS, TRUSTED_PROXIES } = context.settings;
   const api = Fastify({
@@ -51,7 +57,7 @@ export async function createApi(context: Context): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(replySerializer);
   api.setErrorHandler(sendRefusal);
   api.setNotFoundHandler((request, reply) => sendRefusal(notFound('address'), request, reply));
 
