@@ -48,7 +48,8 @@ create table rating_counts (
   slot bigint generated always as identity,
   players integer not null,
   primary key (cert_id, iso_week, rating, slot)
-);
+  -- Room on each page lets the constant updates leave the index alone.
+) with (fillfactor = 70);
 
 -- Takes a slot that no other transaction holds, or opens a new one. It never waits, so battles
 -- that end on the same ratings neither queue nor deadlock.

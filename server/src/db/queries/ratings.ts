@@ -79,9 +79,7 @@ export async function saveRatingChanges(
   return rows;
 }
 
-/** Waits for any settlement that holds the account, and keeps later ones out until the commit. */
 export async function deleteRankEntries(transaction: Db, userId: string, isoWeek: string) {
-  await transaction.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
   await transaction
     .deleteFrom('rankEntries')
     .where('userId', '=', userId)

@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { CERT_ID } from '../../../test/learners';
 import { playRanked, rankedBattle, rankingsOf } from '../../../test/seasons';
 import { suiteServer } from '../../../test/testServer';
-import { currentRating, rateBattle, withdrawFromSeasons } from './ratings';
+import { currentRating, rateBattle } from './ratings';
 
 const server = suiteServer();
 const play = (players, fields) => playRanked(server.context, players, fields);
@@ -13,11 +13,7 @@ const learners = (length) => Promise.all(Array.from({ length }, () => server.lea
 const ratingOf = ({ id }, certId = CERT_ID) =>
   currentRating(server.db, { certId, userId: id, now: server.context.clock.now() });
 
-const deleteAccount = ({ id }) =>
-  server.db.transaction().execute(async (transaction) => {
-    await withdrawFromSeasons(transaction, id, server.context.clock.now());
-    await transaction.deleteFrom('users').where('id', '=', id).execute();
-  });
+const deleteAccount = async (learner) => expect((await learner.delete('/v1/me')).status).toBe(204);
 
 // Each test has a season to itself.
 let weeks = 0;

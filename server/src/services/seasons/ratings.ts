@@ -60,7 +60,7 @@ export async function rateBattle(
 }
 
 /**
- * Takes an account that is about to be deleted out of the running seasons. Finished tables are
+ * Takes an account that is locked for deletion out of the running seasons. Finished tables are
  * frozen, so they keep its place without its name.
  */
 export function withdrawFromSeasons(transaction: Db, userId: string, now: Date): Promise<void> {
