@@ -3,13 +3,12 @@ import { boundedText, searchTextSchema } from '../common/schemas';
 import { cleanText, foldForSearch } from '../common/text';
 import { certIdSchema, certificationSchema } from './schemas';
 
-/** Every text in the catalog is one line: a break left by wrapping a cell reads as a space. */
-export const asOneLine = (text: string) =>
-  cleanText(text).replace(/\s+/g, (gap) => (/[\n\t]/.test(gap) ? ' ' : gap));
+/** Every text in the catalog is one line: a wrapped cell's break or a pasted gap reads as a space. */
+export const asOneLine = (text: string) => cleanText(text).replace(/\s+/g, ' ');
 
 const line = (max: number) => boundedText(1, max).overwrite(asOneLine);
 
-const PERCENTAGE = 'Use a percentage above 0 and up to 100, or leave it empty.';
+const PERCENTAGE = 'Use a percentage as a plain number, above 0 and up to 100, or leave it empty.';
 
 const sectionChangeSchema = z.strictObject({
   name: line(200),

@@ -33,7 +33,9 @@ export function writeList(items: string[]): string {
 export function readWeight(cell: string): number | string | null {
   const text = cell.normalize('NFKC').trim();
   if (/^([-–—]|n\/a)?$/i.test(text)) return null;
-  const ends = text.split(/[-–~〜]/).map((end) => /^(\d*[.,]?\d+)\s*%?$/.exec(end.trim())?.[1]);
+  const ends = text
+    .split(/(?<!e)[-–~〜]/i)
+    .map((end) => /^((?:\d*[.,])?\d+(?:e[+-]?\d+)?)\s*%?$/i.exec(end.trim())?.[1]);
   const [low = NaN, high = low] = ends.map((end) => Number(end?.replace(',', '.')));
   return ends.length <= 2 && low <= high ? (low + high) / 2 : cell;
 }

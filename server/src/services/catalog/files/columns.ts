@@ -10,6 +10,7 @@ export interface Column<Field extends string = string> {
   read(cell: string): unknown;
 }
 
+const keyword = (text: string) => text.normalize('NFKC').toLowerCase();
 const textOrKeep = (cell: string) => asOneLine(cell) || undefined;
 const textOrClear = (cell: string) => asOneLine(cell) || null;
 
@@ -17,7 +18,7 @@ export const ID_COLUMN: Column<'id'> = {
   field: 'id',
   heading: 'id',
   also: ['cert id', 'certification id'],
-  read: (cell) => textOrKeep(cell.toLowerCase()),
+  read: (cell) => textOrKeep(keyword(cell)),
 };
 
 export const CERTIFICATION_COLUMNS: Column<Exclude<keyof CatalogChange, 'sections'>>[] = [
@@ -35,7 +36,7 @@ export const CERTIFICATION_COLUMNS: Column<Exclude<keyof CatalogChange, 'section
   { field: 'region', heading: 'region', read: textOrKeep },
   { field: 'language', heading: 'language', read: textOrKeep },
   { field: 'syllabusVersion', heading: 'syllabus version', also: ['version'], read: textOrClear },
-  { field: 'basis', heading: 'basis', read: (cell) => textOrClear(cell.toLowerCase()) },
+  { field: 'basis', heading: 'basis', read: (cell) => textOrClear(keyword(cell)) },
   { field: 'source', heading: 'source', read: textOrClear },
   { field: 'active', heading: 'active', read: (cell) => textOrKeep(cell) && readFlag(cell) },
 ];
@@ -54,11 +55,7 @@ export const SECTION_COLUMNS: Column<keyof SectionChange>[] = [
 
 export const COLUMNS: Column[] = [...CERTIFICATION_COLUMNS, ...SECTION_COLUMNS];
 
-const fold = (heading: string) =>
-  heading
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+const fold = (heading: string) => keyword(heading).replace(/[^\p{L}\p{N}]/gu, '');
 
 const BY_HEADING = new Map(
   COLUMNS.flatMap((column) =>

@@ -30,7 +30,8 @@ function disagreementsIn(rows: Group): string[] {
       (row) => !isDeepStrictEqual(valueIn(row, column), valueIn(first, column)),
     );
     if (!odd) return [];
-    return `Row ${odd.number}, ${column.heading}: This differs from row ${first.number} of the same certification. Make them agree, or give this row an id of its own.`;
+    const [ours, theirs] = [odd, first].map((row) => JSON.stringify(valueIn(row, column)));
+    return `Row ${odd.number}, ${column.heading}: ${ours} differs from ${theirs} in row ${first.number} of the same certification. Make them agree, or give this row an id of its own.`;
   });
 }
 

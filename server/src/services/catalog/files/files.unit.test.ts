@@ -48,6 +48,7 @@ describe('CSV', () => {
     ['blanks under the first row', [HEADER, ROWS[0], ',,Water,12.5']],
     ['percentages', [HEADER, 'tea,Tea Master,Leaves,85–90%,Green|Black', ',,Water,"12,5 %",']],
     ['wrapped cells', [HEADER, 'tea,"Tea\r\nMaster",Leaves,87.5,"Green\r\n\r\nBlack\n"', ROWS[1]]],
+    ['pasted and reformatted cells', [HEADER, ROWS[0], 'ＴＥＡ,Tea\u00a0Master,Water,1.25E+01']],
     ['mixed line endings', [`${HEADER}\r${ROWS[0]}\r`, ROWS[1]]],
   ])('reads a file with %s', (_, lines) => {
     expect(fromCsv(...lines)).toEqual([TEA]);
@@ -68,7 +69,8 @@ describe('CSV', () => {
     [['Leaves,50', 'Water,50'], 'No header row was found'],
     [['id,section,domain'], 'Row 1: Two columns give the section'],
     [[HEADER, ',Tea,Leaves,5,'], 'Row 2, id: The first row'],
-    [[HEADER, ROWS[0], ',Coffee,Beans,5,'], 'Row 3, name: This differs from row 2'],
+    [[HEADER, ROWS[0], ',Coffee,Beans,5,'], 'Row 3, name: "Coffee" differs from "Tea Master"'],
+    [[ROWS[0], HEADER, ROWS[1]], 'Row 1: It stands above the header'],
     [[HEADER, 'tea,Tea,Leaves,12,5,Green'], 'Row 2: It has more cells than the header'],
     [[HEADER, 'tea,Tea,Leaves,0.6,', ',,Water,0.4,'], 'Row 2, weight: These weights look like'],
     [['Title', '', HEADER, 'tea,Tea,A,5,"a\nb\nc"', ',,B,lots,'], 'Row 5, weight: Use a percent'],

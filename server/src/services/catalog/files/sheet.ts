@@ -1,3 +1,4 @@
+import { certIdSchema } from '@certspar/core';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { invalidInput } from '../../../errors';
 import type { CatalogFile } from '../drafts';
@@ -46,36 +47,52 @@ function findSeparator(text: string): string {
   );
 }
 
+type Remarks = Omit<CatalogFile, 'drafts'>;
+
+function locateColumns(headings: string[], rowNumber: number, { problems, skipped }: Remarks) {
+  const positions = new Map<Column, number>();
+  for (const [position, heading] of headings.entries()) {
+    const column = columnHeaded(heading);
+    if (!column) skipped.push(`column ${position + 1}, headed "${heading}"`);
+    else if (!positions.has(column)) positions.set(column, position);
+    else problems.push(`Row ${rowNumber}: Two columns give the ${column.heading}. Keep one.`);
+  }
+  return positions;
+}
+
 /** The rows of data in a CSV file, without its title, header, empty rows and totals. */
-export function readSheet(text: string): Omit<CatalogFile, 'drafts'> & { rows: SheetRow[] } {
+export function readSheet(text: string): Remarks & { rows: SheetRow[] } {
   const records = parseRecords(text, { delimiter: findSeparator(text) });
   const headerIndex = records.findIndex(isHeader);
   const header = records[headerIndex] ?? [];
   const width = header.findLastIndex((heading) => isFilled(heading)) + 1;
-  const [rows, problems, skipped]: [SheetRow[], string[], string[]] = [[], [], []];
-
-  const positions = new Map<Column, number>();
-  for (const [position, heading] of header.slice(0, width).entries()) {
-    const column = columnHeaded(heading);
-    if (!column) skipped.push(`column ${position + 1}, headed "${heading}"`);
-    else if (!positions.has(column)) positions.set(column, position);
-    else problems.push(`Row ${headerIndex + 1}: Two columns give the ${column.heading}. Keep one.`);
-  }
+  const remarks: Remarks = { problems: [], skipped: [] };
+  const positions = locateColumns(header.slice(0, width), headerIndex + 1, remarks);
+  const rows: SheetRow[] = [];
 
   for (const [index, record] of records.entries()) {
-    if (index <= headerIndex || record.join() === header.join()) continue;
+    if (record.join() === header.join()) continue;
     const number = index + 1;
     const cells = new Map(
       [...positions].map(([column, position]) => [column, unguardText(record[position] ?? '')]),
     );
     const filled = [...cells].filter(([, cell]) => isFilled(cell));
     const words = filled.flatMap(([{ field }, cell]) => (field === 'weight' ? [] : cell.trim()));
-    if (record.slice(width).some((cell) => isFilled(cell))) {
-      problems.push(
+
+    if (index < headerIndex) {
+      // Sorting a sheet can sink its header. Taking the rows above for a title would drop sections.
+      const isData = certIdSchema.safeParse(cells.get(ID_COLUMN)).success && filled.length > 1;
+      if (isData)
+        remarks.problems.push(`Row ${number}: It stands above the header. Move it below.`);
+    } else if (record.slice(width).some((cell) => isFilled(cell))) {
+      remarks.problems.push(
         `Row ${number}: It has more cells than the header. Put quotes around a cell that holds the separator.`,
       );
-    } else if (TOTAL.test(words.join())) skipped.push(`row ${number}, a total`);
-    else if (filled.length > 0) rows.push({ number, cells });
+    } else if (TOTAL.test(words.join())) {
+      remarks.skipped.push(`row ${number}, a total`);
+    } else if (filled.length > 0) {
+      rows.push({ number, cells });
+    }
   }
-  return { rows, problems, skipped };
+  return { rows, ...remarks };
 }
