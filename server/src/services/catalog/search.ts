@@ -1,6 +1,7 @@
 import {
   rankMatches,
   searchTextOf,
+  searchWords,
   type CertificationPage,
   type CertificationQuery,
 } from '@certspar/core';
@@ -15,6 +16,9 @@ import {
 
 // Bank sizes only break ties and change all the time, so they may lag this far behind.
 const BANK_SIZE_LAG_MS = 10_000;
+
+const FRAGMENT_LENGTH = 3;
+const MOST_FRAGMENTS = 2_000;
 
 async function loadSearchable(db: Db) {
   const certifications = await listSearchableCertifications(db);
@@ -35,21 +39,32 @@ function rememberLatest<Value extends object, Input>(load: (input: Input) => Pro
   return (key: string, input: Input) => cache.forceFetch(key, { context: { input } });
 }
 
+/** Narrows a query to the entries that hold its first few letters. It fills in as people search. */
+function indexByFragment<Entry extends { searchText: string }>(entries: Entry[]) {
+  const holders = new LRUCache<string, Entry[]>({
+    max: MOST_FRAGMENTS,
+    memoMethod: (fragment) => entries.filter(({ searchText }) => searchText.includes(fragment)),
+  });
+  return (query: string) => holders.memo(searchWords(query)[0]?.slice(0, FRAGMENT_LENGTH) ?? '');
+}
+
 /** Searches the active certifications in memory, after one look at the catalog's version. */
 export function createCatalogSearch({ db, clock }: DataContext) {
   const catalogAt = rememberLatest(loadSearchable);
-  const fullestFirst = rememberLatest(async (version: number) => {
+  const indexAt = rememberLatest(async (version: number) => {
     const [entries, sizes] = await Promise.all([catalogAt(`${version}`, db), findBankSizes(db)]);
-    return entries
+    const fullestFirst = entries
       .filter(({ certification }) => certification.active)
       .map((entry) => ({ ...entry, size: sizes.get(entry.certification.id) ?? 0 }))
       .sort((a, b) => b.size - a.size);
+    return indexByFragment(fullestFirst);
   });
 
   return async ({ q, cursor, limit }: CertificationQuery): Promise<CertificationPage> => {
     const version = await findCatalogVersion(db);
     const period = Math.floor(clock.now().getTime() / BANK_SIZE_LAG_MS);
-    const matches = rankMatches(await fullestFirst(`${version} ${period}`, version), q);
+    const candidatesFor = await indexAt(`${version} ${period}`, version);
+    const matches = rankMatches(candidatesFor(q), q);
     const end = cursor + limit;
     return {
       items: matches.slice(cursor, end).map(({ certification }) => certification),
