@@ -9,6 +9,7 @@ create table votes (
   check (value = 'bad' or reason is null)
 );
 create index on votes (question_id);
+create index on votes (user_id, question_id) where value = 'bad';
 
 -- Triggers keep the tallies, so that they also follow the votes that go with a deleted account.
 create function tally_vote() returns trigger language plpgsql as $$
