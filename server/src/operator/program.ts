@@ -4,12 +4,13 @@ import type { Environment } from '../settings';
 import { catalogCommands } from './catalogCommands';
 import { generationCommands } from './generationCommands';
 import { jobCommands } from './jobCommands';
+import { reportCommands } from './reportCommands';
 import { roleCommands } from './roleCommands';
 import { scrutinyCommands } from './scrutinyCommands';
 import { harmless } from './terminal';
 import { createTools, type Commands } from './tools';
 
-const COMMANDS: Commands[] = [catalogCommands, roleCommands, jobCommands];
+const COMMANDS: Commands[] = [catalogCommands, roleCommands, jobCommands, reportCommands];
 const QUESTION_COMMANDS: Commands[] = [generationCommands, scrutinyCommands];
 
 interface Output {

@@ -76,7 +76,11 @@ export const conversationRoutes: Routes = (api, { db }) => {
 
   api.put(
     '/v1/conversations/:id/read',
-    { config, schema: { summary: 'Mark messages as read', params, body: readMarkSchema } },
+    {
+      // Sent for each message that arrives in an open conversation.
+      config: { ...config, perMinute: 600 },
+      schema: { summary: 'Mark messages as read', params, body: readMarkSchema },
+    },
     async (request, reply) => {
       await markRead(db, learnerOf(request).id, request.params.id, request.body.position);
       return reply.status(204).send();

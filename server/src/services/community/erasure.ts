@@ -2,15 +2,15 @@ import type { Db } from '../../db/connection';
 import {
   blankMessagesOf,
   deleteDesertedDms,
+  lockDmsOf,
   lockPostsTouchedBy,
 } from '../../db/queries/community/erasure';
-import { takeTurn } from '../../db/queries/locks';
 
 /** Does what cascades cannot. Call it with the user's row locked, just before deleting that row. */
 export async function eraseCommunityData(transaction: Db, userId: string): Promise<void> {
-  // Two people who leave together would each hold rows that the other's cascades need.
-  await takeTurn(transaction, 'community erasure');
+  // Other writers lock a post or a conversation before its rows, and cascades go the other way.
   await lockPostsTouchedBy(transaction, userId);
+  await lockDmsOf(transaction, userId);
   await deleteDesertedDms(transaction, userId);
   await blankMessagesOf(transaction, userId);
 }

@@ -25,7 +25,13 @@ export async function blankMessagesOf(transaction: Db, userId: string): Promise<
     where messages.id = message_id and sender_id = ${userId}`.execute(transaction);
 }
 
-/** Every post that the cascades will touch. Other writers, too, lock a post before its rows. */
+export async function lockDmsOf(transaction: Db, userId: string): Promise<void> {
+  await sql`
+    select from conversations
+    where id in (select conversation_id from dm_members where user_id = ${userId})
+    for no key update`.execute(transaction);
+}
+
 export async function lockPostsTouchedBy(transaction: Db, userId: string): Promise<void> {
   await sql`
     select from posts where id in (
