@@ -24,6 +24,10 @@
         transform: translate(0);
         background: #0b1118;
       }
+      /* A phone's text box grows with its lines. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         height: 100%;
