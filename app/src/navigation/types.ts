@@ -28,10 +28,10 @@ export type RootRoutes = {
   Onboarding: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** With a section it is Section Practice, and with `retryOf` a retry of that set's misses. */
-  Practice: { sectionId?: string; retryOf?: string } | undefined;
+  /** Section Practice, a retry of a set's misses, or a set that is held already; else Practice. */
+  Practice: { sectionId?: string; retryOf?: string; setId?: string } | undefined;
   Results: { sessionId: string };
-  SectionPicker: undefined;
+  SectionPicker: { sectionId?: string } | undefined;
   Review: undefined;
   QuestionDetail: AnsweredQuestion;
   AskAi: AnsweredQuestion;

@@ -1,6 +1,28 @@
+import DataView from '../components/DataView';
+import DailyCard from '../components/home/DailyCard';
+import HomeHeader from '../components/home/HomeHeader';
+import NextSteps from '../components/home/NextSteps';
+import PracticeLauncher from '../components/home/PracticeLauncher';
+import StreakCard from '../components/home/StreakCard';
+import SyncNotice from '../components/practice/SyncNotice';
 import Screen from '../components/Screen';
-import TopBar from '../components/TopBar';
+import { useStudyProgress } from '../hooks/practice/useStudyProgress';
 
 export default function HomeScreen() {
-  return <Screen header={<TopBar title="Home" />}>{null}</Screen>;
+  const source = useStudyProgress();
+  return (
+    <Screen header={<HomeHeader />}>
+      <DataView source={source}>
+        {(progress) => (
+          <>
+            <SyncNotice isCutOff={source.error !== null} />
+            <StreakCard overview={progress} />
+            <PracticeLauncher progress={progress} />
+            <NextSteps overview={progress} />
+            <DailyCard overview={progress} />
+          </>
+        )}
+      </DataView>
+    </Screen>
+  );
 }

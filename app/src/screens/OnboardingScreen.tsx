@@ -6,6 +6,7 @@ import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
 import { useAccountSync } from '../hooks/useAccountSync';
 import { useProfileForm } from '../hooks/useProfileForm';
+import { useTrialStore } from '../store/practice/useTrialStore';
 import { useAccountStore } from '../store/useAccountStore';
 
 interface Props {
@@ -15,7 +16,9 @@ interface Props {
 export default function OnboardingScreen({ user }: Props) {
   useAccountSync();
   const signOut = useAccountStore((account) => account.signOut);
-  const { form, save, isSaving, error } = useProfileForm(user);
+  const trial = useTrialStore((state) => state.trial);
+  const tried = trial && { targetCertId: trial.certId, targetCertName: trial.certName };
+  const { form, save, isSaving, error } = useProfileForm({ ...user, ...tried });
 
   return (
     <Screen

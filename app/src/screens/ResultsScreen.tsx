@@ -1,6 +1,90 @@
+import { liveStreak, scoreSet, weakestSection } from '@certspar/core';
+import Button from '../components/Button';
+import IconButton from '../components/IconButton';
+import ListRow from '../components/ListRow';
+import AdSlot from '../components/plans/AdSlot';
+import SyncNotice from '../components/practice/SyncNotice';
+import AnswerRow from '../components/question/AnswerRow';
+import RetryButton from '../components/results/RetryButton';
+import ScoreCard from '../components/results/ScoreCard';
+import SectionBars from '../components/results/SectionBars';
+import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
+import { useStudyProgress } from '../hooks/practice/useStudyProgress';
+import { useStudyRecord } from '../hooks/practice/useStudyRecord';
+import type { ScreenProps } from '../navigation/types';
+import { missedQuestions } from '../store/practice/heldSets';
+import { MODE_NAMES } from '../utils/studyWording';
 
-export default function ResultsScreen() {
-  return <Screen header={<TopBar leave="back" title="Results" />}>{null}</Screen>;
+export default function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
+  const set = useStudyRecord(({ sets }) => sets.find(({ id }) => id === route.params.sessionId));
+  const progress = useStudyProgress().data;
+  const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  const header = (
+    <TopBar
+      eyebrow={set && `${MODE_NAMES[set.mode]} complete`}
+      title="Results"
+      trailing={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}
+    />
+  );
+
+  if (!set?.answers.length) {
+    return (
+      <Screen header={header} footer={<Button label="Back to Home" onPress={goHome} />}>
+        <StateMessage
+          icon="albums"
+          title="This set is no longer on this device"
+          detail="Every answer that you gave is in the history on your profile."
+        />
+      </Screen>
+    );
+  }
+
+  const score = scoreSet(set);
+  const missedCount = missedQuestions(set).length;
+  const weakest = progress && weakestSection(progress.sections);
+  const retry = () => navigation.replace('Practice', { retryOf: set.id });
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {missedCount > 0 && <RetryButton count={missedCount} onPress={retry} />}
+          <Button
+            label="Back to Home"
+            kind={missedCount > 0 ? 'secondary' : 'primary'}
+            onPress={goHome}
+          />
+        </>
+      }
+    >
+      <ScoreCard score={score} streak={progress && liveStreak(progress, progress.today)} />
+      <SyncNotice />
+      <SectionBars sections={score.sections} />
+      {weakest && weakest.correct < weakest.answered && (
+        <RowGroup>
+          <ListRow
+            icon="sparkles"
+            title={`Work on ${weakest.name} next`}
+            detail="Your weakest section so far"
+            onPress={() => navigation.navigate('SectionPicker', { sectionId: weakest.id })}
+          />
+        </RowGroup>
+      )}
+      <AdSlot />
+      <RowGroup label="Your answers">
+        {score.answers.map(({ question, ...answer }) => (
+          <AnswerRow
+            key={question.id}
+            {...answer}
+            stem={question.stem}
+            detail={question.sectionName}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
 }

@@ -4,6 +4,7 @@ import Wordmark from '../components/account/Wordmark';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import CertificationSearch from '../components/catalog/CertificationSearch';
+import HeldTrialCard from '../components/practice/HeldTrialCard';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import Stack from '../components/Stack';
@@ -45,6 +46,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <AppText tone="soft">Pick yours and try 3 questions. No account needed.</AppText>
         </Stack>
       )}
+      {!isSearching && <HeldTrialCard />}
       <CertificationSearch
         query={query}
         onChangeQuery={setQuery}

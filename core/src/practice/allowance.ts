@@ -11,6 +11,11 @@ export function countsToLimit(mode: AttemptMode): boolean {
   return mode === 'practice' || mode === 'section';
 }
 
+/** The day on which the allowances come back. */
+export function nextMonday(today: LocalDate): LocalDate {
+  return shiftDate(mondayOf(today), 7);
+}
+
 export function allowanceOf(plan: Plan, usage: WeeklyUsage, today: LocalDate): Allowance {
   const { practiceQuestionsAWeek, sectionPracticesAWeek } = PLAN_ALLOWANCES[plan];
   const left = (limit: number | null, used: number) =>
@@ -18,12 +23,21 @@ export function allowanceOf(plan: Plan, usage: WeeklyUsage, today: LocalDate): A
   return {
     questionsLeft: left(practiceQuestionsAWeek, usage.practiceQuestions),
     sectionPracticesLeft: left(sectionPracticesAWeek, usage.sectionPracticeUsed),
-    resetsOn: shiftDate(mondayOf(today), 7),
+    resetsOn: nextMonday(today),
   };
 }
 
 export function nextSetSize({ questionsLeft }: Allowance, bankSize = SET_SIZE): number {
   return Math.min(SET_SIZE, questionsLeft ?? SET_SIZE, bankSize);
+}
+
+/** The limit, if any, that stands in the way of a new set. */
+export function limitOnNewSet(
+  mode: 'practice' | 'section',
+  allowance: Allowance,
+): PracticeLimit | undefined {
+  if (allowance.questionsLeft === 0) return 'practice_limit';
+  return mode === 'section' && allowance.sectionPracticesLeft === 0 ? 'section_limit' : undefined;
 }
 
 type SetStart<Open> =
@@ -40,11 +54,10 @@ export function decideSetStart<Open extends { sectionId: string | null }>(
   unfinished: readonly Open[],
   allowance: Allowance,
 ): SetStart<Open> {
-  const isSpent = sectionId !== null && allowance.sectionPracticesLeft === 0;
+  const limit = limitOnNewSet(sectionId === null ? 'practice' : 'section', allowance);
+  const isSpent = limit === 'section_limit';
   const resume =
     unfinished.find((set) => set.sectionId === sectionId) ??
     unfinished.find((set) => isSpent && set.sectionId !== null);
-  if (isSpent && !resume) return { limit: 'section_limit' };
-  if (allowance.questionsLeft === 0) return { limit: 'practice_limit' };
-  return { resume, size: nextSetSize(allowance) };
+  return limit && !(isSpent && resume) ? { limit } : { resume, size: nextSetSize(allowance) };
 }

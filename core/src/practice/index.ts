@@ -5,6 +5,7 @@ export * from './diagnosis';
 export * from './draw';
 export * from './projection';
 export * from './review';
+export * from './scoring';
 export * from './setSchemas';
 export * from './streak';
 export * from './studySchemas';

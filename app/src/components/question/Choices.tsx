@@ -27,6 +27,8 @@ const CORRECT: Mark = { hue: 'right', icon: 'checkmark', note: 'Correct answer' 
 const MISTAKEN: Mark = { hue: 'wrong', icon: 'close', note: 'Your answer' };
 const LOCKED: Mark = { hue: 'accent', icon: 'lock-closed', note: 'Your answer' };
 
+export const letterOf = (choiceIndex: number) => 'ABCD'.charAt(choiceIndex);
+
 /** The four answers, for every mode. */
 export default function Choices({ question, pickedIndex, correctIndex, onPick, large }: Props) {
   const isClosed = pickedIndex !== null || correctIndex !== null;
@@ -40,7 +42,7 @@ export default function Choices({ question, pickedIndex, correctIndex, onPick, l
   return (
     <Stack key={question.id} gap="sm" role="group" aria-label="Choices">
       {question.choices.map((text, index) => {
-        const letter = 'ABCD'.charAt(index);
+        const letter = letterOf(index);
         const mark = markOf(index);
         const isDimmed = isClosed && !mark;
         return (

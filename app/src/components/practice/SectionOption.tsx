@@ -1,0 +1,56 @@
+import { accuracyOf } from '@certspar/core';
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import type { SectionChoice } from '../../hooks/practice/useSectionChoices';
+import { accuracyHue, percentOf } from '../../utils/studyWording';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import Meter from '../Meter';
+import Pill from '../Pill';
+import Row from '../Row';
+import Stack from '../Stack';
+
+interface Props {
+  section: SectionChoice;
+  isChosen: boolean;
+  onChoose(): void;
+}
+
+export default function SectionOption({ section, isChosen, onChoose }: Props) {
+  const { name, weight, size, seen, answered, isWeakest } = section;
+  const accuracy = accuracyOf(section);
+  return (
+    <Card role="radio" aria-checked={isChosen} onPress={onChoose} style={isChosen && styles.chosen}>
+      <Row gap="md">
+        <Icon
+          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={isChosen ? 'accent' : 'faint'}
+        />
+        <Stack grow>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small" tone="soft">
+            {weight === null ? 'No published weight' : `${Math.round(weight)}% of the exam`}
+          </AppText>
+        </Stack>
+        {isWeakest && <Pill label="Weakest" hue="caution" />}
+      </Row>
+      <Stack gap="sm">
+        <Meter share={size === 0 ? 0 : seen / size} label="Coverage" />
+        <Row justify="space-between">
+          <AppText variant="small" tone="soft">
+            {size === 0 ? 'Written when you start' : `${seen} of ${size} seen`}
+          </AppText>
+          <AppText variant="smallStrong" tone={answered === 0 ? 'faint' : accuracyHue(accuracy)}>
+            {answered === 0 ? 'No accuracy yet' : `${percentOf(accuracy)}% right`}
+          </AppText>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chosen: { borderColor: theme.colors.accent },
+});

@@ -1,0 +1,48 @@
+import { accuracyOf } from '@certspar/core';
+import { StyleSheet } from 'react-native';
+import { minutesAndSeconds, percentOf } from '../../utils/studyWording';
+import { counted } from '../../utils/wording';
+import AppText from '../AppText';
+import Card from '../Card';
+import Figure from '../Figure';
+import Icon from '../Icon';
+import Row from '../Row';
+import Rule from '../Rule';
+import Stack from '../Stack';
+import ScoreRing from './ScoreRing';
+
+interface Props {
+  score: { answered: number; correct: number; ms: number };
+  streak: number | undefined;
+}
+
+export default function ScoreCard({ score, streak }: Props) {
+  return (
+    <Card>
+      <Row gap="xl" wrap justify="center">
+        <ScoreRing score={score} />
+        <Stack gap="md" style={styles.figures}>
+          <Row>
+            <Figure grow label="Score" value={`${percentOf(accuracyOf(score))}%`} />
+            <Figure grow label="Time" value={minutesAndSeconds(score.ms)} />
+          </Row>
+          {streak !== undefined && (
+            <>
+              <Rule />
+              <Row gap="xs">
+                <Icon name="flame" size={18} tone="caution" />
+                <AppText variant="small" tone="soft">
+                  Streak now <AppText variant="smallStrong">{counted(streak, 'day')}</AppText>
+                </AppText>
+              </Row>
+            </>
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexGrow: 1, flexBasis: 144 },
+});

@@ -1,0 +1,21 @@
+import { accuracyOf } from '@certspar/core';
+import AppText from '../AppText';
+import Ring from '../Ring';
+import Stack from '../Stack';
+
+interface Props {
+  score: { answered: number; correct: number };
+}
+
+export default function ScoreRing({ score }: Props) {
+  return (
+    <Stack accessible role="group" aria-label={`${score.correct} of ${score.answered} right`}>
+      <Ring share={accuracyOf(score)} size={136} thickness={11}>
+        <AppText variant="figureHuge">{score.correct}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.3}>
+          of {score.answered}
+        </AppText>
+      </Ring>
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  allowanceOf,
+  isDue,
+  projectOverview,
+  type Allowance,
+  type StudyOverview,
+} from '@certspar/core';
+import { isUnfinished, resumableSets } from '../../store/practice/heldSets';
+import { refreshOverview } from '../../store/practice/refresh';
+import type { HeldSet } from '../../store/practice/useStudyStore';
+import { useLearner } from '../useLearner';
+import { useServerData, type Loadable } from '../useServerData';
+import { useOfflinePack } from './useOfflinePack';
+import { useStudyRecord } from './useStudyRecord';
+import { useToday } from './useToday';
+
+export interface StudyProgress extends StudyOverview {
+  allowance: Allowance;
+  /** The Practice set that this device would resume. */
+  openSet: HeldSet | undefined;
+}
+
+/** The server's figures, with whatever the device has done since. They hold offline. */
+export function useStudyProgress(): Loadable<StudyProgress> {
+  const learner = useLearner();
+  const certId = learner.targetCertId;
+  const today = useToday();
+  const { overview, outbox, sets } = useStudyRecord((record) => record);
+  const pack = useOfflinePack().data;
+  const source = useServerData(['study', certId, today], () =>
+    refreshOverview(learner).then(() => null),
+  );
+  if (overview?.certId !== certId) return { ...source, data: undefined };
+
+  const projected = projectOverview(overview, outbox, today);
+  const isCurrent = overview.today === today && outbox.attempts.length === 0;
+  const dueOnDevice = pack?.reviews.filter((item) => isDue(item, today)).length;
+  const open = resumableSets(sets, certId);
+  const isFinishedHere =
+    !isCurrent &&
+    sets.some((set) => set.sectionId === overview.openSectionId && !isUnfinished(set));
+
+  const data: StudyProgress = {
+    ...projected,
+    reviewsDue: isCurrent ? overview.reviewsDue : (dueOnDevice ?? overview.reviewsDue),
+    allowance: allowanceOf(learner.plan, projected.usage, today),
+    openSet: open.find(({ sectionId }) => sectionId === null),
+    openSectionId:
+      open.find(({ sectionId }) => sectionId !== null)?.sectionId ??
+      (isFinishedHere ? null : overview.openSectionId),
+  };
+  return { ...source, data };
+}

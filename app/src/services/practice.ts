@@ -1,0 +1,80 @@
+import {
+  attemptReceiptSchema,
+  bankStatusSchema,
+  offlinePackSchema,
+  practiceSessionSchema,
+  studyOverviewSchema,
+  trialSetSchema,
+  voteReplySchema,
+  type AnsweredQuestion,
+  type Attempt,
+  type AttemptMode,
+  type BankStatus,
+  type DeviceSet,
+  type ModeTotal,
+  type PackRequest,
+  type Page,
+  type PastAttempt,
+  type ReviewItem,
+  type SetRequest,
+  type Vote,
+} from '@certspar/core';
+import type { z } from 'zod';
+import { callApi } from './api';
+import { unreachable } from './http';
+
+/** For replies that change what the device stores. A train's Wi-Fi sign-in page also answers 200. */
+async function callChecked<Reply>(schema: z.ZodType<Reply>, call: Parameters<typeof callApi>[0]) {
+  const checked = schema.safeParse(await callApi<unknown>(call));
+  if (!checked.success) throw unreachable();
+  return checked.data;
+}
+
+export const requestSet = (onlyAs: string, data: SetRequest) =>
+  callChecked(practiceSessionSchema.or(bankStatusSchema), {
+    method: 'POST',
+    url: '/v1/practice-sessions',
+    data,
+    onlyAs,
+  });
+
+export const requestTrial = (certId: string) =>
+  callChecked(trialSetSchema.or(bankStatusSchema), {
+    method: 'POST',
+    url: '/v1/trials',
+    data: { certId },
+  });
+
+export const requestPack = (onlyAs: string, data: PackRequest) =>
+  callChecked(offlinePackSchema, { method: 'POST', url: '/v1/offline-packs', data, onlyAs });
+
+export const fetchBankStatus = ({ certId, needed }: BankStatus, sectionId?: string) =>
+  callApi<BankStatus>({ url: `/v1/certifications/${certId}/bank`, params: { needed, sectionId } });
+
+export const postAttempts = (
+  onlyAs: string,
+  data: { certId: string; attempts: Attempt[]; sessions: DeviceSet[] },
+) => callChecked(attemptReceiptSchema, { method: 'POST', url: '/v1/attempts', data, onlyAs });
+
+export const putVote = (onlyAs: string, questionId: string, data: Vote) =>
+  callChecked(voteReplySchema, {
+    method: 'PUT',
+    url: `/v1/questions/${questionId}/vote`,
+    data,
+    onlyAs,
+  });
+
+export const fetchOverview = (onlyAs: string, certId: string) =>
+  callChecked(studyOverviewSchema, { url: '/v1/home', params: { certId }, onlyAs });
+
+export const fetchDueReviews = (certId: string) =>
+  callApi<Page<ReviewItem>>({ url: '/v1/review', params: { certId } });
+
+export const fetchHistory = (mode: AttemptMode | undefined, cursor: string | undefined) =>
+  callApi<Page<PastAttempt>>({ url: '/v1/attempts', params: { mode, cursor } });
+
+export const fetchModeTotals = async () =>
+  (await callApi<{ items: ModeTotal[] }>({ url: '/v1/attempts/totals' })).items;
+
+export const fetchAnsweredQuestion = (questionId: string) =>
+  callApi<AnsweredQuestion>({ url: `/v1/questions/${encodeURIComponent(questionId)}` });

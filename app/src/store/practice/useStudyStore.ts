@@ -1,0 +1,93 @@
+import type {
+  AttemptMode,
+  MarkedAttempt,
+  ReviewQuestion,
+  SetAnswer,
+  StudyOverview,
+  UnsentSet,
+  Vote,
+} from '@certspar/core';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { onDevice } from '../../services/deviceStorage';
+import { isStored } from './isStored';
+
+/** Whose studying, and of what. */
+export interface Student {
+  id: string;
+  targetCertId: string;
+}
+
+/** A set that is being answered, or whose results can still be opened. */
+export interface HeldSet {
+  id: string;
+  /** The set that its answers name: itself, or for a retry the one where they were missed. */
+  sessionId: string;
+  certId: string;
+  mode: Extract<AttemptMode, 'practice' | 'section' | 'retry' | 'review'>;
+  sectionId: string | null;
+  questions: ReviewQuestion[];
+  /** In the order of the questions. */
+  answers: SetAnswer[];
+  /** The question on the screen. */
+  position: number;
+  /** It is short because the week had no more to give. */
+  endsAllowance?: boolean;
+}
+
+export interface CastVote extends Vote {
+  questionId: string;
+}
+
+export interface StudyRecord {
+  /** What the server has yet to acknowledge, oldest first. */
+  outbox: { attempts: MarkedAttempt[]; sessions: UnsentSet[]; votes: CastVote[] };
+  /** These two are newest first. */
+  sets: HeldSet[];
+  votes: CastVote[];
+  /** The server's last word. It counts nothing that is still in the outbox. */
+  overview: StudyOverview | null;
+}
+
+interface StudyState {
+  /** By user id. A record outlives a sign-out, and waits for its own account to come back. */
+  records: Record<string, StudyRecord>;
+  /** How far the server's calendar is ahead of this device's clock. */
+  clockOffsetMs: number;
+}
+
+const NO_RECORD: StudyRecord = {
+  outbox: { attempts: [], sessions: [], votes: [] },
+  sets: [],
+  votes: [],
+  overview: null,
+};
+
+function withoutBattleQuestions({ records, clockOffsetMs }: StudyState): StudyState {
+  const mayBeStored = ({ questions }: HeldSet) => !questions.some(({ battleOnly }) => battleOnly);
+  const stored = Object.entries(records).map(([userId, record]) => [
+    userId,
+    { ...record, sets: record.sets.filter(mayBeStored) },
+  ]);
+  return { records: Object.fromEntries(stored), clockOffsetMs };
+}
+
+/** One stored value, so that an answer, its place in its set and its receipt are each one write. */
+export const useStudyStore = create<StudyState>()(
+  persist((): StudyState => ({ records: {}, clockOffsetMs: 0 }), {
+    ...onDevice<StudyState>('study', 1),
+    partialize: withoutBattleQuestions,
+    skipHydration: true,
+  }),
+);
+
+export function recordOf(userId: string, state = useStudyStore.getState()): StudyRecord {
+  return state.records[userId] ?? NO_RECORD;
+}
+
+export function changeRecord(userId: string, change: Partial<StudyRecord>): Promise<boolean> {
+  const record = { ...recordOf(userId), ...change };
+  return isStored(() =>
+    useStudyStore.setState(({ records }) => ({ records: { ...records, [userId]: record } })),
+  );
+}
