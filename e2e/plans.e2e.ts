@@ -1,7 +1,10 @@
 import { DAY_MS } from '@certspar/core';
+import { attemptAt } from '@certspar/server/test/practice';
 import { button, expect, tab, test, text } from './support/fixtures';
 import { look } from './support/look';
+import { finishSet, stockBank } from './support/practice';
 
+const AD = /^Practise without limits/;
 const checkoutButton = (page, name) => button(page.frameLocator('iframe'), name);
 const expectPlan = (page, name) =>
   expect(page.getByRole('group', { name: `Your plan: ${name}` })).toBeVisible();
@@ -11,11 +14,20 @@ async function comeBackAfter(days, world, page) {
   await page.reload();
 }
 
-test('a trial ends in Free, and a subscription outlives a declined card', async ({
+test('the ad leads to a trial, which ends in Free, as a failed payment does', async ({
   world,
   phone,
 }) => {
-  const page = await phone(await world.learner(), { path: '/plans' });
+  const certId = 'cisco-ccna';
+  const [learner, bank] = [await world.learner({ certId }), await stockBank(world, certId)];
+  await world.setNow('2027-03-02T09:00:00Z');
+  const attempts = bank.slice(0, 29).map((one) => attemptAt('2027-03-02T08:00:00Z', one));
+  await learner.post('/v1/attempts', { attempts });
+  const page = await phone(learner);
+  await button(page, /^Practice, Last/).click();
+  await finishSet(world, page);
+  await look(page, 'results-ad');
+  await button(page, AD).click();
   await expect(page.getByRole('radio', { name: 'Lite, $4.99 a month, $0.17 a day' })).toBeVisible();
   await expect(
     page.getByRole('group', { name: 'Free: 30. Lite: 100. Standard: No limit' }),
@@ -26,6 +38,13 @@ test('a trial ends in Free, and a subscription outlives a declined card', async 
   await expectPlan(page, 'Standard');
   await expect(text(page, 'Your trial ends on')).toBeVisible();
   await look(page, 'plans-trial');
+  await page.goBack();
+  await expect(button(page, 'Back to Home')).toBeVisible();
+  await expect(button(page, AD)).toHaveCount(0);
+  await button(page, 'Back to Home').click();
+  await expect(button(page, 'Practice, 10 questions')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await button(page, 'Plan Standard').click();
 
   await comeBackAfter(7, world, page);
   await expectPlan(page, 'Free');
@@ -40,9 +59,6 @@ test('a trial ends in Free, and a subscription outlives a declined card', async 
   await button(page, 'Subscribe to Lite').click();
   await checkoutButton(page, /^Use an expiring card/).click();
   await expectPlan(page, 'Lite');
-  await button(page, 'Back').click();
-  await tab(page, 'Profile').click();
-  await button(page, 'Plan Lite').click();
   await comeBackAfter(30, world, page);
   await expectPlan(page, 'Free');
   await expect(text(page, 'A payment failed.')).toBeVisible();

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Avatar from '../components/Avatar';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
+import ProfileFigures from '../components/practice/ProfileFigures';
 import DeleteAccountRow from '../components/profile/DeleteAccountRow';
 import SignOutRow from '../components/profile/SignOutRow';
 import RowGroup from '../components/RowGroup';
@@ -35,6 +36,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onPress={edit}
         />
       </RowGroup>
+      <ProfileFigures />
       <RowGroup label="Study">
         <ListRow
           icon="time"
