@@ -1,17 +1,9 @@
 import { Command, CommanderError } from 'commander';
 import { Refusal, SetupError } from '../errors';
 import type { Environment } from '../settings';
-import { catalogCommands } from './catalogCommands';
 import { generationCommands } from './generationCommands';
-import { jobCommands } from './jobCommands';
-import { reportCommands } from './reportCommands';
-import { roleCommands } from './roleCommands';
-import { scrutinyCommands } from './scrutinyCommands';
 import { harmless } from './terminal';
-import { createTools, type Commands } from './tools';
-
-const COMMANDS: Commands[] = [catalogCommands, roleCommands, jobCommands, reportCommands];
-const QUESTION_COMMANDS: Commands[] = [generationCommands, scrutinyCommands];
+import { createTools } from './tools';
 
 interface Output {
   writeOut(text: string): void;
@@ -28,9 +20,16 @@ export async function runOperator(args: string[], environment: Environment, outp
     .showHelpAfterError('Add --help to see how this command is used.')
     .exitOverride();
   const tools = createTools(environment, output.writeOut);
-  for (const addCommands of COMMANDS) addCommands(program, tools);
-  const questions = program.command('questions').description('check, review and remove questions');
-  for (const addCommands of QUESTION_COMMANDS) addCommands(questions, tools);
+  const questions = program
+    .command('questions')
+    .description('generate, check and review questions');
+  generationCommands(questions, tools);
+  // Checking a file needs no database, so it does not wait for that code to load.
+  if (args.slice(0, 2).join(' ') !== 'questions check') {
+    const { COMMANDS, QUESTION_COMMANDS } = await import('./databaseCommands');
+    for (const addCommands of COMMANDS) addCommands(program, tools);
+    for (const addCommands of QUESTION_COMMANDS) addCommands(questions, tools);
+  }
 
   try {
     await program.parseAsync(args, { from: 'user' });

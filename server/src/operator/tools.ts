@@ -20,13 +20,8 @@ export function createTools(environment: Environment, write: (text: string) => v
 
   /** Opens the database for one piece of work. A command that needs none never loads its driver. */
   async function withData<Result>(work: (context: DataContext) => Promise<Result>) {
-    const { openOperatorData } = await import('./database');
-    const data = await openOperatorData(environment);
-    try {
-      return await work(data.context);
-    } finally {
-      await data.close();
-    }
+    const { withDatabase } = await import('./database');
+    return withDatabase(environment, work);
   }
 
   const readBytes = (file: string) => withFile(file, (path) => readFile(path));
