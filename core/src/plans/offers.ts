@@ -22,7 +22,7 @@ export function canStartPlanTrial({ plan, trialEndsAt }: Membership): boolean {
 }
 
 /** How a member can get a plan. A step down comes `later`, so that no paid time is thrown away. */
-export type PlanOffer = 'purchase' | 'switch' | 'held' | 'later';
+type PlanOffer = 'purchase' | 'switch' | 'held' | 'later';
 
 export function planOffer(membership: Membership, choice: PlanChoice): PlanOffer {
   const { plan, planInterval, subscription } = membership;
