@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { emailSchema, userSchema } from '../account/schemas';
 import { certIdSchema } from '../catalog/schemas';
-import { idSchema, instantSchema, pageOf } from '../common/schemas';
+import { instantSchema, pageOf } from '../common/schemas';
+import { placeAndIdCursor } from '../practice/studySchemas';
 import { questionSchema } from '../questions/schemas';
 import { voteReasonSchema } from '../votes/schemas';
 
@@ -52,7 +53,7 @@ const listedQuestionSchema = questionSchema.pick({
 
 export const removedQuerySchema = z.object({
   certId: certIdSchema.optional(),
-  cursor: idSchema.optional(),
+  cursor: placeAndIdCursor(instantSchema),
 });
 export type RemovedQuery = z.infer<typeof removedQuerySchema>;
 

@@ -16,7 +16,7 @@ export const voteSchema = z
   });
 export type Vote = z.infer<typeof voteSchema>;
 
-export const tallySchema = z.object({ goodVotes: z.int(), badVotes: z.int() });
+const tallySchema = z.object({ goodVotes: z.int(), badVotes: z.int() });
 export type Tally = z.infer<typeof tallySchema>;
 
 export const voteReplySchema = tallySchema.extend({

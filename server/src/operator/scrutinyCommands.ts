@@ -1,9 +1,11 @@
 import {
   certIdSchema,
   idSchema,
+  removedQuerySchema,
   SUSPECT_MIN_LEARNERS,
   suspectQuerySchema,
   type QuestionRecord,
+  type RemovedQuery,
 } from '@certspar/core';
 import { removeQuestion, restoreQuestion } from '../services/votes/removal';
 import { describeQuestion, listRemoved, listSuspectKeys } from '../services/votes/scrutiny';
@@ -68,9 +70,9 @@ export const scrutinyCommands: Commands = (questions, tools) => {
     });
 
   listing('removed', 'list removed questions and why, the latest first')
-    .option('--after <id>', 'go on after this question', parsedBy(idSchema))
-    .action(async (certId: string | undefined, { after }: { after?: string }) => {
-      const page = await withData((context) => listRemoved(context, { certId, cursor: after }));
+    .option('--cursor <cursor>', 'go on from a page', parsedBy(removedQuerySchema.shape.cursor))
+    .action(async (certId: string | undefined, { cursor }: RemovedQuery) => {
+      const page = await withData((context) => listRemoved(context, { certId, cursor }));
       printTable(page.items, {
         Id: ({ id }) => id,
         Certification: (question) => question.certId,
@@ -80,7 +82,7 @@ export const scrutinyCommands: Commands = (questions, tools) => {
         Bad: ({ badVotes }) => badVotes,
         Question: ({ stem }) => stem,
       });
-      if (page.nextCursor) print(`For more, add --after ${page.nextCursor}`);
+      if (page.nextCursor) print(`For more, add --cursor ${page.nextCursor}`);
     });
 
   commandOnOne('show', 'show a question with its answers and votes').action(async (id: string) => {

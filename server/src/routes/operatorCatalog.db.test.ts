@@ -2,6 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { attemptAt } from '../../test/practice';
 import { seedQuestions } from '../../test/questions';
 import { suiteServer } from '../../test/testServer';
+import { markActive } from '../db/queries/removals';
 
 const server = suiteServer();
 let operator;
@@ -118,4 +119,17 @@ it('refuses an import with no file, of another type, or with a misspelt dry run'
     await operator.post('/v1/operator/catalog?dry_run=true', 'id,active\npmi-pmp,no', CSV),
   ];
   expect(replies.map(({ status }) => status)).toEqual([400, 415, 400]);
+});
+
+it('pages through removed questions while they are being restored', async () => {
+  await add('mate');
+  const [first] = await seedQuestions(server.db, 'mate', 153);
+  await edit('mate', { sections: [{ name: first.sectionName }] });
+  const path = '/v1/operator/removed-questions?certId=mate';
+  const { items, nextCursor } = (await operator.get(path)).body;
+  await markActive(server.db, [items.at(-1).id]);
+
+  const rest = (await operator.get(`${path}&cursor=${nextCursor}`)).body;
+  expect(new Set([...items, ...rest.items].map(({ id }) => id)).size).toBe(102);
+  expect(rest.nextCursor).toBeNull();
 });

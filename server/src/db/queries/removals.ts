@@ -46,7 +46,7 @@ export function findRemoval(db: Db, questionId: string) {
     .executeTakeFirst();
 }
 
-/** The latest first, starting after the question that `cursor` names. */
+/** The latest first. */
 export function listRemovals(db: Db, { certId, cursor }: RemovedQuery, limit: number) {
   let query = db
     .selectFrom('removals')
@@ -54,9 +54,8 @@ export function listRemovals(db: Db, { certId, cursor }: RemovedQuery, limit: nu
     .select(['id', 'certId', 'stem', 'goodVotes', 'badVotes', 'cause', 'removedAt']);
   if (certId) query = query.where('certId', '=', certId);
   if (cursor) {
-    query = query.where(sql<boolean>`
-      (removed_at, question_id)
-        < (select removed_at, question_id from removals where question_id = ${cursor})`);
+    const [removedAt, id] = cursor;
+    query = query.where(sql<boolean>`(removed_at, question_id) < (${new Date(removedAt)}, ${id})`);
   }
   return query.orderBy('removedAt', 'desc').orderBy('questionId', 'desc').limit(limit).execute();
 }

@@ -49,5 +49,6 @@ export async function listRemoved({ db }: DataContext, query: RemovedQuery): Pro
   const items = rows
     .slice(0, PAGE_SIZE)
     .map((row) => ({ ...row, removedAt: row.removedAt.toISOString() }));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  const last = rows.length > PAGE_SIZE && items.at(-1);
+  return { items, nextCursor: last ? `${last.removedAt}_${last.id}` : null };
 }
