@@ -10,6 +10,8 @@ import { bearerToken, identify, SESSIONS_ENDED } from '../services/accounts/sess
 interface SocketData {
   userId: string;
   sessionId: string;
+  /** The round trip from the server's greeting to the client's first word. */
+  handshakeMs: number;
 }
 
 type Events = DefaultEventsMap;
@@ -54,9 +56,12 @@ export class SocketHub {
         if (!sessionId || socket.data.sessionId === sessionId) socket.disconnect(true);
       }
     });
+    const greetedAt = new WeakMap<object, number>();
+    this.io.engine.on('connection', (line: object) => greetedAt.set(line, performance.now()));
     this.io.use((socket, next) => {
+      const handshakeMs = performance.now() - (greetedAt.get(socket.conn) ?? 0);
       watchingSessions
-        .then(() => this.admit(socket))
+        .then(() => this.admit(socket, handshakeMs))
         .then(
           () => next(),
           (error: unknown) => {
@@ -99,12 +104,12 @@ export class SocketHub {
     this.io.engine.close();
   }
 
-  private async admit(socket: LearnerSocket): Promise<void> {
+  private async admit(socket: LearnerSocket, handshakeMs: number): Promise<void> {
     const { headers, auth } = socket.handshake;
     const token: unknown = auth.token ?? bearerToken(headers.authorization);
     const session = typeof token === 'string' && (await identify(this.context, token));
     if (!session) throw unauthorized();
-    socket.data = { userId: session.learner.id, sessionId: session.id };
+    socket.data = { userId: session.learner.id, sessionId: session.id, handshakeMs };
   }
 
   private welcome(socket: LearnerSocket): void {

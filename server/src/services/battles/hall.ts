@@ -1,0 +1,101 @@
+import { forBoth, type Question } from '@certspar/core';
+import {
+  findBattle,
+  findBattlesDueBefore,
+  findNewerStates,
+  type BattleRecord,
+} from '../../db/queries/battles';
+import { notFound } from '../../errors';
+import { OUTAGE_KNOWN_MS } from './heartbeat';
+import { LiveBattle } from './liveBattle';
+import { Occupant } from './occupant';
+import { logFailure } from './persistence';
+import type { Player } from './player';
+import type { Venue } from './venue';
+
+const MOST_OVERDUE_PER_SWEEP = 200;
+
+/** The battles that this instance has a part in. */
+export class Hall {
+  private readonly battles = new Map<string, LiveBattle>();
+  private readonly battleIds = new WeakMap<Player, string>();
+
+  constructor(
+    private readonly venue: Venue,
+    /** Hands over the connection that was waiting here on a ticket. */
+    private readonly callUp: (ticket: number) => Player | undefined,
+  ) {}
+
+  /** Takes on a battle, and seats whoever was waiting for it here. */
+  admit(record: BattleRecord, questions: Question[]): LiveBattle {
+    const { battleId } = record.card;
+    const known = this.battles.get(battleId);
+    if (known) return known;
+    const occupants = forBoth((side) => {
+      const { host, ticket } = record.state.seats[side];
+      const player = host === this.venue.heartbeat.host ? this.callUp(ticket) : undefined;
+      if (player) this.battleIds.set(player, battleId);
+      return player && new Occupant(player, ticket, side);
+    });
+    const battle = new LiveBattle(this.venue, record, questions, occupants);
+    this.battles.set(battleId, battle);
+    return battle;
+  }
+
+  async find(battleId: string): Promise<LiveBattle> {
+    const known = this.battles.get(battleId);
+    if (known) return known;
+    const record = await findBattle(this.venue.db, battleId);
+    if (!record) throw notFound('battle');
+    return this.admit(record, await this.venue.shelf.read(record.questionIds));
+  }
+
+  noteSeated(player: Player, battleId: string): void {
+    this.battleIds.set(player, battleId);
+  }
+
+  /** The battle in which a connection holds a seat. */
+  battleOf(player: Player): LiveBattle | undefined {
+    const battle = this.battles.get(this.battleIds.get(player) ?? '');
+    return battle?.ticketOf(player) ? battle : undefined;
+  }
+
+  /** Fetches what other instances have written to these battles. */
+  async catchUp(battleIds: string[]): Promise<void> {
+    const versions = battleIds.flatMap((id) => {
+      const known = this.battles.get(id);
+      if (!known)
+        void logFailure(
+          this.venue,
+          this.find(id).then(() => this.catchUp([id])),
+        );
+      return known ? { id, version: known.record.state.version } : [];
+    });
+    if (versions.length === 0) return;
+    for (const { id, state } of await findNewerStates(this.venue.db, versions)) {
+      const battle = this.battles.get(id);
+      if (battle) void logFailure(this.venue, battle.catchUp(state));
+    }
+  }
+
+  /** Makes up for lost hints and failed writes, and moves on the battles that nobody else has. */
+  async sweep(): Promise<void> {
+    for (const [id, battle] of this.battles) {
+      if (battle.isDispensable) {
+        battle.stopTimer();
+        this.battles.delete(id);
+      } else battle.checkPresenceIfIdle();
+    }
+    await this.catchUp([...this.battles.keys()]);
+
+    const { db, heartbeat } = this.venue;
+    const longAgo = heartbeat.now() - OUTAGE_KNOWN_MS;
+    const overdue = await findBattlesDueBefore(db, longAgo, MOST_OVERDUE_PER_SWEEP);
+    const moveOn = async (id: string) => (await this.find(id)).tick();
+    await Promise.all(overdue.map(({ id }) => logFailure(this.venue, moveOn(id))));
+  }
+
+  close(): void {
+    for (const battle of this.battles.values()) battle.stopTimer();
+  }
+}

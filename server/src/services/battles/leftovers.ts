@@ -1,0 +1,10 @@
+import type { DataContext } from '../../context';
+import { deleteExpiredChallenges } from '../../db/queries/challenges';
+import { deleteSilentInstances } from '../../db/queries/instances';
+
+const FORGET_INSTANCE_AFTER_MS = 3_600_000;
+
+export async function pruneBattleLeftovers({ db }: DataContext): Promise<void> {
+  await deleteExpiredChallenges(db);
+  await deleteSilentInstances(db, FORGET_INSTANCE_AFTER_MS);
+}

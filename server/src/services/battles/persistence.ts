@@ -1,0 +1,33 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '../../context';
+import { isDatabaseOutage } from '../../db/outage';
+
+const PATIENCE_MS = 5_000;
+const PAUSE_MS = 100;
+const DEADLOCK = '40P01';
+
+/** Repeats work that is safe to repeat through a short loss of the database. */
+export async function persistently<Result>(
+  { closing }: Context,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const giveUpAt = performance.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await work();
+    } catch (error) {
+      const mayPass = isDatabaseOutage(error) || (error as { code?: string }).code === DEADLOCK;
+      if (!mayPass || closing.aborted || performance.now() > giveUpAt) throw error;
+      await sleep(PAUSE_MS);
+    }
+  }
+}
+
+/** For work that nobody waits on, and that the next sweep repeats if it fails. */
+export async function logFailure({ log, closing }: Context, work: Promise<unknown>): Promise<void> {
+  try {
+    await work;
+  } catch (error) {
+    if (!closing.aborted) log.error({ err: error }, 'battle upkeep failed');
+  }
+}

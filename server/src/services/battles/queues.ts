@@ -1,0 +1,55 @@
+import { otherSide, START_RATING, type QueueJoin, type QueueStatus } from '@certspar/core';
+import { findBattle } from '../../db/queries/battles';
+import { isBlockedEitherWay } from '../../db/queries/challenges';
+import { notFound, Refusal } from '../../errors';
+import { currentRating } from '../seasons/ratings';
+import type { Arena } from './arena';
+import { readChallenge } from './challenges';
+import { invitationsFor } from './invitations';
+import { resumeBattle } from './play';
+import type { Player } from './player';
+import { requireSide } from './results';
+import type { Wish } from './waitingRoom';
+
+const rivalGone = () => new Refusal(409, 'rival_gone', 'That player is no longer available.');
+
+async function wait(arena: Arena, player: Player, wish: Wish): Promise<QueueStatus> {
+  const status = await arena.waitingRoom.join(player, wish);
+  if (status) return status;
+  // It may have been paired on a connection that has since died, and know nothing of its battle.
+  if (!arena.hall.battleOf(player)) await resumeBattle(arena, player);
+  throw new Refusal(409, 'in_battle', 'Finish your battle before you start another.');
+}
+
+const waitForFriend = (arena: Arena, player: Player, certId: string, rivalId: string | null) =>
+  wait(arena, player, { certId, kind: 'friendly', rating: START_RATING, rivalId });
+
+export async function joinQueue(arena: Arena, player: Player, { certId, ranked }: QueueJoin) {
+  const { db, clock } = arena.venue;
+  const rating = ranked
+    ? await currentRating(db, { certId, userId: player.userId, now: clock.now() })
+    : START_RATING;
+  return wait(arena, player, { certId, kind: ranked ? 'ranked' : 'quick', rating, rivalId: null });
+}
+
+/** Its creator waits for anyone who has the code, and they for the creator. */
+export async function joinChallenge(arena: Arena, player: Player, code: string) {
+  const { certId, from } = await readChallenge(arena.venue, player.userId, code);
+  return waitForFriend(arena, player, certId, from.id === player.userId ? null : from.id);
+}
+
+export async function askForRematch(arena: Arena, player: Player, battleId: string) {
+  const { db } = arena.venue;
+  const record = await findBattle(db, battleId);
+  if (!record) throw notFound('battle');
+  const rivalId = record.card.playerIds[otherSide(requireSide(record, player.userId))];
+  if (!rivalId || (await isBlockedEitherWay(db, player.userId, rivalId))) throw rivalGone();
+  return waitForFriend(arena, player, record.card.certId, rivalId);
+}
+
+export async function acceptInvitation(arena: Arena, player: Player, fromId: string) {
+  const invitations = await invitationsFor(arena.venue, player.userId);
+  const invitation = invitations.find(({ from }) => from.id === fromId);
+  if (!invitation) throw rivalGone();
+  return waitForFriend(arena, player, invitation.certId, fromId);
+}
