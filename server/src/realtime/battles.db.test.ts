@@ -13,9 +13,6 @@ import { answer, answerNext, heardOf, newPlayer, startBattle } from '../../test/
 import { startFaultyLink } from '../../test/faultyLink';
 import { startTestServer, suiteServer } from '../../test/testServer';
 
-// These tests spend their time waiting on the battles' real clocks, so all run at once.
-vi.setConfig({ maxConcurrency: 30, testTimeout: 90_000 });
-
 const server = suiteServer();
 let second;
 const startInstance = () =>

@@ -1,21 +1,24 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { invitationListSchema, queueClosedSchema } from '@certspar/core';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { invitationListSchema, queueClosedSchema, queueStatusSchema } from '@certspar/core';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { heardOf, newPlayer, ownCertification, startBattle } from '../../test/battles';
+import { startModelServer } from '../../test/modelServer';
 import { seedQuestions } from '../../test/questions';
 import { startTestServer, suiteServer } from '../../test/testServer';
 
-vi.setConfig({ maxConcurrency: 30 });
-
-const server = suiteServer();
+const model = await startModelServer({ callMs: 300 });
+const server = suiteServer({ model: model.connect() });
 let second;
 const startInstance = () =>
-  startTestServer({ env: { DATABASE_URL: server.databaseUrl, DATABASE_POOL_SIZE: '3' } });
+  startTestServer({
+    model: model.connect(),
+    env: { DATABASE_URL: server.databaseUrl, DATABASE_POOL_SIZE: '3' },
+  });
 
 beforeAll(async () => {
   second = await startInstance();
 });
-afterAll(() => second.close());
+afterAll(() => second.close().then(model.close));
 
 /** Players dealt over the two instances in turn. */
 const newPlayers = (count) =>
@@ -70,6 +73,14 @@ it.concurrent('pairs nobody with themselves, across a block, or after they have 
   await join(welcome.socket, certId);
   expect(await opponentOf({ socket: tablet })).toBe(welcome.id);
   expect(heardOf(blocked.socket, 'battle:start')).toEqual([]);
+});
+
+it.concurrent('keeps players queued while an empty bank fills', async () => {
+  const [certId, [a, b]] = [await ownCertification(server, 0), await newPlayers(2)];
+  for (const { socket } of [a, b]) socket.emit('queue:join', { certId });
+  const { bank } = queueStatusSchema.parse(await a.socket.next('queue:status'));
+  expect(bank).toMatchObject({ state: 'filling', needed: 5 });
+  expect(await opponentOf(a)).toBe(b.id);
 });
 
 it.concurrent('draws short questions that neither player has seen', async () => {
@@ -135,4 +146,12 @@ it.concurrent('offers a rematch, which can be declined or asked for by both', as
   const rest = (await b.get(`/v1/battles?cursor=${first.nextCursor}`)).body;
   expect([...first.items, ...rest.items].map((item) => item.battleId)).toEqual(played);
   expect(rest.nextCursor).toBeNull();
+});
+
+it('ends the wait when no questions can be written', async () => {
+  model.script.questions = () => ({ questions: [] });
+  const [certId, [{ socket }]] = [await ownCertification(server, 0), await newPlayers(1)];
+  await join(socket, certId);
+  expect((await socket.next('queue:closed')).reason).toBe('no_questions');
+  expect((await join(socket, certId)).error.code).toBe('no_questions');
 });

@@ -2,6 +2,7 @@ import { BATTLE, type BankStatus } from '@certspar/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { requestQuestions } from '../banks/demand';
+import { readBankStatus } from '../banks/status';
 import type { Player } from './player';
 
 const needed = BATTLE.questions;
@@ -19,8 +20,6 @@ export async function fillBattleBank(context: Context, player: Player, certId: s
   return progressOf(await requestQuestions(context, certId, demand));
 }
 
-export async function checkBattleBank(context: Context, certId: string) {
-  return progressOf(
-    await requestQuestions(context, certId, { learner: null, address: '', needed }),
-  );
+export async function checkBattleBank({ db }: Context, certId: string) {
+  return progressOf(await readBankStatus(db, certId, { needed }));
 }
