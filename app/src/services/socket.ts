@@ -42,6 +42,10 @@ function createSocket(): Socket {
     },
   });
   socket.io.on('reconnect_attempt', presentCurrentToken);
+  // Socket.IO gives up on a hanging attempt without closing it, and a browser holds every later
+  // attempt back behind that one.
+  const closeAttempt = () => socket.io.engine?.transport.close();
+  socket.io.on('error', closeAttempt).on('close', closeAttempt);
 
   // Socket.IO retries a lost connection by itself, but not one that the server refused or ended.
   socket.on('connect_error', async (error: Error & { data?: { code?: string } }) => {

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useTicker } from '../../hooks/battle/useTicker';
+import { useSocketConnected } from '../../hooks/useSocket';
+import type { Search } from '../../store/useSearchStore';
+import { KIND_NAMES } from '../../utils/battleWording';
+import AppText from '../AppText';
+import Button from '../Button';
+import BankWait from '../question/BankWait';
+import Ring from '../Ring';
+import Stack from '../Stack';
+
+interface Props {
+  search: Search;
+  onCancel(): void;
+}
+
+const ASK_AFTER_MS = 30_000;
+
+export default function Searching({ search: { wanted, startedAt, bank }, onCancel }: Props) {
+  const now = useTicker(250);
+  const [renewedAt, setRenewedAt] = useState(0);
+  const isConnected = useSocketConnected();
+  const patience = (now - Math.max(startedAt, renewedAt)) / ASK_AFTER_MS;
+  const isAsking = patience >= 1 && !bank;
+  const seconds = Math.max(0, Math.floor((now - startedAt) / 1_000));
+  const queueKind = wanted.event === 'queue:join' && (wanted.payload.ranked ? 'ranked' : 'quick');
+
+  function words(): [title: string, detail: string] {
+    if (!isConnected) return ['Reconnecting…', 'The search goes on once Certspar can be reached.'];
+    if (isAsking) return ['No opponent yet', 'Keep waiting, or cancel and challenge a friend.'];
+    const title = wanted.rivalName ? `Waiting for ${wanted.rivalName}…` : 'Finding an opponent…';
+    return [title, 'You can look around meanwhile. The battle opens by itself.'];
+  }
+  const [title, detail] = words();
+
+  return (
+    <>
+      {bank ? (
+        <BankWait status={bank} onRetry={onCancel} />
+      ) : (
+        <Stack gap="sm" align="center" justify="center" style={styles.area}>
+          <Ring share={Math.min(1, patience)} size={theme.size.roundButton} thickness={8}>
+            <AppText variant="figureLarge" role="timer">
+              {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, '0')}
+            </AppText>
+          </Ring>
+          <AppText variant="label" tone="accent" style={styles.kind}>
+            {KIND_NAMES[queueKind || 'friendly']}
+          </AppText>
+          <AppText variant="headline" role="heading" align="center" aria-live="polite">
+            {title}
+          </AppText>
+          <AppText tone="soft" align="center">
+            {detail}
+          </AppText>
+          <ActivityIndicator aria-label="Searching" color={theme.colors.accent} />
+        </Stack>
+      )}
+      <Stack gap="sm">
+        {isAsking && <Button label="Keep waiting" onPress={() => setRenewedAt(now)} />}
+        <Button label="Cancel" kind="secondary" onPress={onCancel} />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, paddingHorizontal: theme.space.lg },
+  kind: { marginTop: theme.space.md },
+});
