@@ -50,4 +50,3 @@ export const bankQuerySchema = z.object({
   /** Counts only this section's questions. */
   sectionId: idSchema.optional(),
 });
-export type BankQuery = z.infer<typeof bankQuerySchema>;

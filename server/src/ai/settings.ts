@@ -21,7 +21,7 @@ export type ModelSettings = z.infer<typeof modelSettingsSchema>;
 
 /** How much writing the banks may ask for. Each limit holds for all instances together. */
 export const generationSettingsSchema = z.object({
-  AI_CONCURRENCY: amount.min(1).default(12),
+  AI_CONCURRENCY: amount.min(1).default(16),
   AI_DAILY_CALLS: amount.default(2_000),
   BANK_TARGET: amount.default(150),
   /** Where growth for learners who have seen nearly everything stops. */

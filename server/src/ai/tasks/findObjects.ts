@@ -1,4 +1,6 @@
 const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"|[{}]/g;
+/** Far more than is ever asked for, and few enough to store in one statement. */
+const MOST_OBJECTS = 2_000;
 
 function parseObject(json: string): object {
   try {
@@ -22,5 +24,5 @@ export function findObjects(reply: string, field: string): object[] {
     const object = parseObject(text.slice(starts.pop(), index + 1));
     if (field in object) found.push(object);
   }
-  return found;
+  return found.slice(0, MOST_OBJECTS);
 }

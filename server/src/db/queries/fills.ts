@@ -76,18 +76,20 @@ export async function endFill(db: Db, fill: Fill, state: FillState, restSeconds:
     .execute();
 }
 
-/** How much a certification has of one kind, and what its fill is doing. */
-export function findStanding(db: Db, { certId, kind }: FillKey, sectionId?: string) {
-  const questions = sectionId
-    ? sql<number>`(select count(*) from questions where cert_id = ${certId}
-        and section_id = ${sectionId} and status = 'active' and not battle_only)`
+/** How much there is of one kind, and what its fill is doing. A section is counted only as far as needed. */
+export function findStanding(db: Db, { certId, kind }: FillKey, wait?: Wait) {
+  const questions = wait?.sectionId
+    ? sql<number>`(select count(*) from (
+        select from questions where cert_id = ${certId} and section_id = ${wait.sectionId}
+          and status = 'active' and not battle_only limit ${wait.needed}
+      ) found)`
     : sql<number>`coalesce(practice_count, 0)`;
   const terms = sql<number>`(select count(*) from glossary_terms where cert_id = ${certId})`;
   return db
     .selectFrom('certifications')
     .leftJoin('banks', 'banks.certId', 'id')
     .leftJoin('fills', (join) => join.onRef('fills.certId', '=', 'id').on('kind', '=', kind))
-    .select(['active', 'state', 'target', 'lastError'])
+    .select(['active', 'state', 'target', 'setbacks', 'lastError'])
     .select((kind === 'questions' ? questions : terms).as('published'))
     .select(sql<number>`coalesce(active_count, 0)`.as('activeCount'))
     .select(sql<boolean | null>`state <> 'running' and rests_until > now()`.as('isResting'))

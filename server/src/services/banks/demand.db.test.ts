@@ -159,6 +159,19 @@ describe('a bank in use', () => {
     expect(sizes).toEqual([10, 20, 20, 50, 60, 60]);
   });
 
+  it('serves its few questions at once while a model that failed is tried again', async () => {
+    const certId = newCertId();
+    await seedQuestions(server.db, certId, 4);
+    model.script.questions = (_, response) => sendJson(response, {}, 401);
+    expect((await request(certId)).state).toBe('filling');
+    await expectFillsToEnd(server.db);
+
+    model.reset();
+    await sql`update fills set rests_until = now()`.execute(server.db);
+    expect(await request(certId)).toMatchObject({ state: 'ready', published: 4 });
+    expect(await settledSize(certId)).toBe(24);
+  });
+
   it('writes for the one section that a learner waits on', async () => {
     const certId = newCertId();
     const [first, second] = (await requireSyllabus(server.db, certId)).sections;

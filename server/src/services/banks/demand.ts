@@ -24,8 +24,8 @@ const glossaryOrder = (certId: string): FillOrder => ({
 /** Starts a fill that someone will wait for, or joins the one that is running. */
 async function requestFill(context: Context, visitor: Visitor, order: FillOrder & { wait: Wait }) {
   const { db, settings } = context;
-  const { needed, sectionId } = order.wait;
-  const standing = await requireStanding(db, order, sectionId);
+  const { needed } = order.wait;
+  const standing = await requireStanding(db, order, order.wait);
   const statusIf = (state = standing.state) => describeFill(order, { ...standing, state }, needed);
   if (standing.published >= needed || standing.isResting || !standing.active) return statusIf();
 
@@ -38,7 +38,7 @@ async function requestFill(context: Context, visitor: Visitor, order: FillOrder 
   const extras = forGuest ? [] : [glossaryOrder(order.certId)];
   if (await placeOrders(context, [{ ...order, forGuest }, ...extras])) return statusIf('running');
   // The fill ended between the look and the order.
-  return describeFill(order, await requireStanding(db, order, sectionId), needed);
+  return describeFill(order, await requireStanding(db, order, order.wait), needed);
 }
 
 /** For a draw that found too few questions. A guest starts only the first batch. */

@@ -1,8 +1,10 @@
-import type { BankQuery, BankStatus, FillKind, FillState } from '@certspar/core';
+import type { BankStatus, FillKind, FillState } from '@certspar/core';
 import type { Db } from '../../db/connection';
 import { findStanding } from '../../db/queries/fills';
-import type { FillKey } from '../../db/tables/generation';
+import type { FillKey, Wait } from '../../db/tables/generation';
 import { notFound } from '../../errors';
+
+type Standing = NonNullable<Awaited<ReturnType<typeof findStanding>>>;
 
 function whyEmpty(kind: FillKind, state: FillState | null): string {
   const things = kind === 'questions' ? 'questions' : 'terms';
@@ -16,23 +18,25 @@ function whyEmpty(kind: FillKind, state: FillState | null): string {
 
 export function describeFill(
   { certId, kind }: FillKey,
-  { published, state }: { published: number; state: FillState | null },
+  { published, state, setbacks }: Standing,
   needed: number,
 ): BankStatus {
   const counts = { certId, published, needed, message: null };
-  if (published < needed && state === 'running') return { ...counts, state: 'filling' };
+  // Once the model has let a bank down, nobody is kept waiting on it who could be served.
+  const enough = setbacks ? 1 : needed;
+  if (published < enough && state === 'running') return { ...counts, state: 'filling' };
   if (published > 0) return { ...counts, state: 'ready' };
   return { ...counts, state: 'unavailable', message: whyEmpty(kind, state) };
 }
 
-export async function requireStanding(db: Db, key: FillKey, sectionId?: string) {
-  const standing = await findStanding(db, key, sectionId);
+export async function requireStanding(db: Db, key: FillKey, wait?: Wait) {
+  const standing = await findStanding(db, key, wait);
   if (!standing) throw notFound('certification');
   return standing;
 }
 
 /** Starts nothing, so it can be polled. */
-export async function readBankStatus(db: Db, certId: string, { needed, sectionId }: BankQuery) {
+export async function readBankStatus(db: Db, certId: string, wait: Wait) {
   const key = { certId, kind: 'questions' } as const;
-  return describeFill(key, await requireStanding(db, key, sectionId), needed);
+  return describeFill(key, await requireStanding(db, key, wait), wait.needed);
 }

@@ -75,6 +75,7 @@ export async function storeTerms(db: Db, fill: Fill, reply: TaskResult<GlossaryE
   const sound = checked.filter(({ flaw }) => !flaw);
   const added = new Set(await insertNewTerms(db, fill.certId, sound));
   fill.misses += Math.max(0, TERMS_PER_CALL - added.size);
+  if (added.size > 0) fill.setbacks = 0;
   // Each added term is crossed off once, so a second entry for it counts as a duplicate.
   const rejections = checked
     .filter(({ term, flaw }) => flaw ?? !added.delete(term))

@@ -8,8 +8,8 @@ import { excerptOf } from './rejections';
 
 const MOST_TOPIC_MISSES = 10;
 const MOST_MISSES = 30;
-const MOST_STRIKES = 9;
-const STRIKES = { outage: 3, badReply: 1 };
+const MOST_STRIKES = 10;
+const STRIKES = { outage: 5, badReply: 1 };
 
 const REST_SECONDS = {
   afterFailure: { first: 3, most: 300 },
