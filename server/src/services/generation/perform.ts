@@ -16,6 +16,7 @@ import { storeRewrites, storeVerdicts } from './draftChecks';
 import { storeTerms, storeWritten } from './intake';
 import { noteCallEnd } from './patience';
 import { publishHeldDrafts } from './publish';
+import { excerptOf } from './rejections';
 
 const STEMS_SHOWN = 60;
 
@@ -69,7 +70,8 @@ export async function performCall(context: Context, call: Call): Promise<Outcome
     return await runTask(context, call);
   } catch (failure) {
     if (!(failure instanceof ModelFailure)) throw failure;
-    context.log.warn({ err: failure, certId: call.certId, task: call.task }, 'model call failed');
+    const { certId, task } = call;
+    context.log.warn({ certId, task, reason: excerptOf(failure.message) }, 'model call failed');
     return {
       failure,
       usage: failure.partial?.usage ?? NO_TOKENS,
