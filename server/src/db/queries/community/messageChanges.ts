@@ -30,8 +30,8 @@ export async function selectMessageChanges(
         and not ${hasBlocked(sql`member.user_id`, sql`sender_id`)}
     ) as reader_ids
     from messages
-    where (changed_in between pg_snapshot_xmax(${since}) and pg_snapshot_xmax(${until})
-           or changed_in = any(array(select pg_snapshot_xip(${since}))))
+    where changed_in between pg_snapshot_xmin(${since}) and pg_snapshot_xmax(${until})
+      and not pg_visible_in_snapshot(changed_in, ${since})
       and pg_visible_in_snapshot(changed_in, ${until})
     order by position`.execute(db);
   return rows;
