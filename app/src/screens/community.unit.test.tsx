@@ -144,6 +144,21 @@ describe('a conversation', () => {
   });
 });
 
+it('takes a name of 2 to 20 code points', async () => {
+  const { calls } = await renderApp({ at: ['EditProfile'] });
+  for (const [length, outcome] of [
+    [1, /at least 2/],
+    [21, /at most 20/],
+    [20, /Can't reach/],
+  ]) {
+    await type('Name', '𠮷'.repeat(length));
+    await press('Save');
+    await screen.findByText(outcome);
+  }
+  const saves = calls.filter(({ route }) => route === 'PATCH /v1/me');
+  expect(saves).toMatchObject([{ body: { displayName: '𠮷'.repeat(20) } }]);
+});
+
 it('keeps a draft through an expired session, but not for another account', () => {
   useAccountStore.setState({ user: MIKA });
   useDraftStore.getState().write('here', 'Private');

@@ -53,6 +53,13 @@ describe('a post', () => {
     expect((await publish(author, `${text}a`)).error.message).toMatch('at most 500');
   });
 
+  it('is signed with a name of 2 to 20 code points', async () => {
+    const author = await server.learner();
+    const rename = (length) => author.patch('/v1/me', { displayName: '𠮷'.repeat(length) });
+    expect(await statusesOf(...[1, 20, 21].map(rename))).toEqual([400, 200, 400]);
+    expect((await publish(author)).author.displayName).toBe('𠮷'.repeat(20));
+  });
+
   it('is listed once, newest first, though others arrive between pages', async () => {
     const author = await server.learner();
     await times(25, () => publish(author));
