@@ -60,7 +60,7 @@ export default function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           <RowGroup>
             <AnswerRow
               {...attempt}
-              detail={`${MODE_NAMES[attempt.mode]} · ${format(attempt.answeredAt, 'MMM d, p')}`}
+              detail={`${MODE_NAMES[attempt.mode]} · ${format(attempt.answeredAt, 'MMM d')}`}
             />
           </RowGroup>
         )}

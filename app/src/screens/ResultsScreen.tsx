@@ -5,7 +5,7 @@ import ListRow from '../components/ListRow';
 import AdSlot from '../components/plans/AdSlot';
 import SyncNotice from '../components/practice/SyncNotice';
 import AnswerRow from '../components/question/AnswerRow';
-import RetryButton from '../components/results/RetryButton';
+import ResultActions from '../components/results/ResultActions';
 import ScoreCard from '../components/results/ScoreCard';
 import SectionBars from '../components/results/SectionBars';
 import RowGroup from '../components/RowGroup';
@@ -14,6 +14,7 @@ import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
 import { useStudyProgress } from '../hooks/practice/useStudyProgress';
 import { useStudyRecord } from '../hooks/practice/useStudyRecord';
+import { useLeave } from '../hooks/useLeave';
 import type { ScreenProps } from '../navigation/types';
 import { missedQuestions } from '../store/practice/heldSets';
 import { MODE_NAMES } from '../utils/studyWording';
@@ -21,12 +22,13 @@ import { MODE_NAMES } from '../utils/studyWording';
 export default function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const set = useStudyRecord(({ sets }) => sets.find(({ id }) => id === route.params.sessionId));
   const progress = useStudyProgress().data;
+  const leave = useLeave();
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
   const header = (
     <TopBar
       eyebrow={set && `${MODE_NAMES[set.mode]} complete`}
       title="Results"
-      trailing={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}
+      trailing={<IconButton icon="close" label="Close" onPress={leave} />}
     />
   );
 
@@ -50,16 +52,7 @@ export default function ResultsScreen({ navigation, route }: ScreenProps<'Result
   return (
     <Screen
       header={header}
-      footer={
-        <>
-          {missedCount > 0 && <RetryButton count={missedCount} onPress={retry} />}
-          <Button
-            label="Back to Home"
-            kind={missedCount > 0 ? 'secondary' : 'primary'}
-            onPress={goHome}
-          />
-        </>
-      }
+      footer={<ResultActions missedCount={missedCount} onRetry={retry} onHome={goHome} />}
     >
       <ScoreCard score={score} streak={progress && liveStreak(progress, progress.today)} />
       <SyncNotice />

@@ -59,8 +59,7 @@ export default function TrialScreen({ navigation, route }: ScreenProps<'Trial'>)
           Sign up to keep going
         </AppText>
         <AppText tone="soft" align="center">
-          A free account adds weekly practice, reviews of what you miss and live battles. These
-          answers come with you.
+          Your answers carry over to a free account, with weekly practice, reviews and live battles.
         </AppText>
       </Stack>
     </Screen>

@@ -27,8 +27,6 @@ const CORRECT: Mark = { hue: 'right', icon: 'checkmark', note: 'Correct answer' 
 const MISTAKEN: Mark = { hue: 'wrong', icon: 'close', note: 'Your answer' };
 const LOCKED: Mark = { hue: 'accent', icon: 'lock-closed', note: 'Your answer' };
 
-export const letterOf = (choiceIndex: number) => 'ABCD'.charAt(choiceIndex);
-
 /** The four answers, for every mode. */
 export default function Choices({ question, pickedIndex, correctIndex, onPick, large }: Props) {
   const isClosed = pickedIndex !== null || correctIndex !== null;
@@ -42,7 +40,7 @@ export default function Choices({ question, pickedIndex, correctIndex, onPick, l
   return (
     <Stack key={question.id} gap="sm" role="group" aria-label="Choices">
       {question.choices.map((text, index) => {
-        const letter = letterOf(index);
+        const letter = 'ABCD'.charAt(index);
         const mark = markOf(index);
         const isDimmed = isClosed && !mark;
         return (
@@ -70,7 +68,7 @@ export default function Choices({ question, pickedIndex, correctIndex, onPick, l
                 </AppText>
               )}
             </View>
-            <Row grow wrap justify="space-between" style={styles.words}>
+            <Row grow wrap gap="xs" justify="space-between">
               <AppText variant="heading" tone={isDimmed ? 'faint' : 'text'}>
                 {text}
               </AppText>
@@ -110,5 +108,4 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.badge,
     backgroundColor: theme.colors.raised,
   },
-  words: { rowGap: 0 },
 });

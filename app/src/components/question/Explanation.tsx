@@ -5,7 +5,6 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Rule from '../Rule';
 import Stack from '../Stack';
-import { letterOf } from './Choices';
 
 interface Props {
   question: Question;
@@ -14,7 +13,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A longer choice is named by its letter. */
+/** A longer choice would not fit the heading. */
 const QUOTED_LENGTH = 18;
 
 export default function Explanation({ question, choiceIndex, children }: Props) {
@@ -27,9 +26,13 @@ export default function Explanation({ question, choiceIndex, children }: Props) 
         <Stack gap="xs">
           <AppText variant="label" tone="wrong" role="heading">
             Why not{' '}
-            <AppText variant="label" tone="wrong" style={styles.asWritten}>
-              {countCharacters(choice) <= QUOTED_LENGTH ? choice : letterOf(picked)}
-            </AppText>
+            {countCharacters(choice) > QUOTED_LENGTH ? (
+              'your answer'
+            ) : (
+              <AppText variant="label" tone="wrong" style={styles.asWritten}>
+                {choice}
+              </AppText>
+            )}
           </AppText>
           <AppText tone="soft">{whyWrong}</AppText>
         </Stack>

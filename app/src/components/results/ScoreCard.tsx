@@ -1,5 +1,5 @@
 import { accuracyOf } from '@certspar/core';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { minutesAndSeconds, percentOf } from '../../utils/studyWording';
 import { counted } from '../../utils/wording';
 import AppText from '../AppText';
@@ -17,14 +17,15 @@ interface Props {
 }
 
 export default function ScoreCard({ score, streak }: Props) {
+  const isNarrow = useWindowDimensions().width < 370;
   return (
     <Card>
-      <Row gap="xl" wrap justify="center">
-        <ScoreRing score={score} />
-        <Stack gap="md" style={styles.figures}>
-          <Row>
-            <Figure grow label="Score" value={`${percentOf(accuracyOf(score))}%`} />
-            <Figure grow label="Time" value={minutesAndSeconds(score.ms)} />
+      <Row gap={isNarrow ? 'lg' : 'xl'}>
+        <ScoreRing score={score} compact={isNarrow} />
+        <Stack gap="md" grow>
+          <Row wrap justify="space-between">
+            <Figure label="Score" value={`${percentOf(accuracyOf(score))}%`} />
+            <Figure label="Time" value={minutesAndSeconds(score.ms)} />
           </Row>
           {streak !== undefined && (
             <>
@@ -42,7 +43,3 @@ export default function ScoreCard({ score, streak }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexBasis: 144 },
-});

@@ -5,13 +5,14 @@ import Stack from '../Stack';
 
 interface Props {
   score: { answered: number; correct: number };
+  compact?: boolean;
 }
 
-export default function ScoreRing({ score }: Props) {
+export default function ScoreRing({ score, compact }: Props) {
   return (
     <Stack accessible role="group" aria-label={`${score.correct} of ${score.answered} right`}>
-      <Ring share={accuracyOf(score)} size={136} thickness={11}>
-        <AppText variant="figureHuge">{score.correct}</AppText>
+      <Ring share={accuracyOf(score)} size={compact ? 96 : 136} thickness={compact ? 8 : 11}>
+        <AppText variant={compact ? 'figureLarge' : 'figureHuge'}>{score.correct}</AppText>
         <AppText variant="label" maxFontSizeMultiplier={1.3}>
           of {score.answered}
         </AppText>

@@ -14,6 +14,8 @@ import { useOfflinePack } from './useOfflinePack';
 import { useStudyRecord } from './useStudyRecord';
 import { useToday } from './useToday';
 
+const REFRESH_MS = 60_000;
+
 export interface StudyProgress extends StudyOverview {
   allowance: Allowance;
   /** The Practice set that this device would resume. */
@@ -27,13 +29,17 @@ export function useStudyProgress(): Loadable<StudyProgress> {
   const today = useToday();
   const { overview, outbox, sets } = useStudyRecord((record) => record);
   const pack = useOfflinePack().data;
-  const source = useServerData(['study', certId, today], () =>
-    refreshOverview(learner).then(() => null),
+  const isSettled = outbox.attempts.length === 0;
+  // An outbox that has emptied shows that the server is back, so it asks again and clears any error.
+  const source = useServerData(
+    ['study', certId, today, isSettled],
+    () => refreshOverview(learner).then(() => null),
+    { pollMs: REFRESH_MS },
   );
   if (overview?.certId !== certId) return { ...source, data: undefined };
 
   const projected = projectOverview(overview, outbox, today);
-  const isCurrent = overview.today === today && outbox.attempts.length === 0;
+  const isCurrent = overview.today === today && isSettled;
   const dueOnDevice = pack?.reviews.filter((item) => isDue(item, today)).length;
   const open = resumableSets(sets, certId);
   const isFinishedHere =

@@ -15,6 +15,12 @@ const BATCH_SIZE = 100;
 const BACKOFF_MS = { first: 1_000, longest: 60_000 };
 const FINAL_VOTE_REFUSALS = ['not_answered', 'not_found', 'invalid_input'];
 
+/** True while the server's figures lack something. A waiting vote changes none. */
+export function hasUnsentStudy(userId: string): boolean {
+  const { attempts, sessions } = recordOf(userId).outbox;
+  return attempts.length > 0 || sessions.length > 0;
+}
+
 /** Returns the ids that the server did not settle, which stay queued. */
 async function sendBatch(student: Student, attempts: MarkedAttempt[]): Promise<string[]> {
   const { sessions } = recordOf(student.id).outbox;

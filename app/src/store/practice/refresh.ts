@@ -1,38 +1,43 @@
 import { OFFLINE_PACK } from '@certspar/core';
 import { fetchOverview, requestPack } from '../../services/practice';
 import { dropFromSets } from './heldSets';
-import { sendOutbox } from './outbox';
+import { hasUnsentStudy, sendOutbox } from './outbox';
 import { followServerClock } from './studyClock';
 import { keepPack } from './usePackStore';
 import { changeRecord, recordOf, type Student } from './useStudyStore';
 
-/** A reply is dropped if the learner answered meanwhile, as it may or may not count that answer. */
-async function unlessOvertaken<Reply>(userId: string, call: Promise<Reply>) {
-  const { attempts } = recordOf(userId).outbox;
-  const reply = await call;
-  return recordOf(userId).outbox.attempts === attempts ? reply : undefined;
+/**
+ * A reply is no use if the learner answered meanwhile, as it may or may not count that answer. It is
+ * asked for again, unless answers are still waiting: their receipt will bring the next.
+ */
+async function askBetweenAnswers<Reply>(userId: string, ask: () => Promise<Reply>) {
+  const waiting = () => recordOf(userId).outbox.attempts;
+  do {
+    const [before, askedAt] = [waiting(), Date.now()];
+    const reply = await ask();
+    if (waiting() === before) return { reply, askedAt };
+  } while (waiting().length === 0);
+  return undefined;
 }
 
 /** One round trip, as the receipt for waiting answers is an overview too. */
 export async function refreshOverview(student: Student): Promise<void> {
   const { id, targetCertId } = student;
-  const { attempts, sessions } = recordOf(id).outbox;
-  if (attempts.length > 0 || sessions.length > 0) {
+  if (hasUnsentStudy(id)) {
     await sendOutbox(student);
     if (recordOf(id).overview?.certId === targetCertId) return;
   }
-  const askedAt = Date.now();
-  const overview = await unlessOvertaken(id, fetchOverview(id, targetCertId));
-  if (!overview) return;
-  followServerClock(overview.now, askedAt);
-  await changeRecord(id, { overview });
+  const fresh = await askBetweenAnswers(id, () => fetchOverview(id, targetCertId));
+  if (!fresh) return;
+  followServerClock(fresh.reply.now, fresh.askedAt);
+  await changeRecord(id, { overview: fresh.reply });
 }
 
 export async function refreshPack({ id, targetCertId: certId }: Student): Promise<void> {
   const held = recordOf(id).sets.flatMap(({ questions }) => questions.map((one) => one.id));
   const heldIds = held.slice(0, OFFLINE_PACK.mostHeldIds);
-  const call = requestPack(id, { certId, heldIds });
-  const pack = await unlessOvertaken(id, call);
-  if (pack) await keepPack({ ...pack, ownerId: id, answeredSince: 0 });
-  dropFromSets(id, (await call).removedIds);
+  const fresh = await askBetweenAnswers(id, () => requestPack(id, { certId, heldIds }));
+  if (!fresh) return;
+  dropFromSets(id, fresh.reply.removedIds);
+  await keepPack({ ...fresh.reply, ownerId: id, answeredSince: 0 });
 }

@@ -14,7 +14,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { hasErrorCode, isPassingFault, unreachable } from '../../services/http';
 import { requestSet } from '../../services/practice';
 import { holdSet, isUnfinished, missedQuestions, resumableSets } from './heldSets';
-import { sendOutbox } from './outbox';
+import { hasUnsentStudy, sendOutbox } from './outbox';
 import { studyToday } from './studyClock';
 import { drawFromPack } from './usePackStore';
 import { recordOf, type HeldSet, type Student } from './useStudyStore';
@@ -80,10 +80,9 @@ export async function startPractice(
   let hasGivenUp = false;
 
   async function askServer() {
-    const { attempts, sessions } = recordOf(student.id).outbox;
     if (!onlineManager.isOnline()) throw unreachable();
     // Otherwise the server would resume a set that is finished, or count too few answers.
-    if (attempts.length > 0 || sessions.length > 0) await sendOutbox(student);
+    if (hasUnsentStudy(student.id)) await sendOutbox(student);
     if (hasGivenUp) throw unreachable();
     return requestSet(student.id, request);
   }

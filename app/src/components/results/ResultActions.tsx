@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import Stack from '../Stack';
+
+interface Props {
+  missedCount: number;
+  onRetry(): void;
+  onHome(): void;
+}
+
+const DOUBLE_TAP_MS = 300;
+
+export default function ResultActions({ missedCount, onRetry, onHome }: Props) {
+  // Back to Home appears under the finger that asked for the results, which may tap twice.
+  const [isNew, setNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const badge = (
+    <Stack align="center" justify="center" style={styles.badge}>
+      <AppText variant="smallStrong" tone="accent">
+        {missedCount}
+      </AppText>
+    </Stack>
+  );
+  return (
+    <Stack gap="sm">
+      {missedCount > 0 && (
+        <>
+          <AppText variant="small" tone="faint" align="center">
+            Retries don’t count toward your weekly limit
+          </AppText>
+          <Button label="Retry wrong only" icon="refresh" trailing={badge} onPress={onRetry} />
+        </>
+      )}
+      <Button
+        label="Back to Home"
+        kind={missedCount > 0 ? 'secondary' : 'primary'}
+        onPress={onHome}
+      />
+      {isNew && <Stack style={StyleSheet.absoluteFill} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 24,
+    minHeight: 24,
+    paddingHorizontal: theme.space.xs,
+    borderRadius: theme.radius.full,
+    backgroundColor: theme.colors.onHue,
+  },
+});
