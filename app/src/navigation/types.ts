@@ -36,7 +36,7 @@ export type RootRoutes = {
   QuestionDetail: AnsweredQuestion;
   AskAi: AnsweredQuestion;
   DailyQuestion: undefined;
-  Flashcards: undefined;
+  Flashcards: { deck?: 'review' } | undefined;
   BattleRoom: undefined;
   BattleResult: { battleId: string };
   Challenge: { code?: string } | undefined;

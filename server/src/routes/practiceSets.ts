@@ -26,7 +26,7 @@ export const practiceSetRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const caller = { learner: learnerOf(request), address: request.ip };
-      const started = await startSet(context, caller, request.body);
+      const started = await startSet(context, { ...request.body, ...caller });
       return reply.status('state' in started ? 202 : 200).send(started);
     },
   );

@@ -4,7 +4,7 @@ import { dropFromSets } from './heldSets';
 import { hasUnsentStudy, sendOutbox } from './outbox';
 import { followServerClock } from './studyClock';
 import { keepPack } from './usePackStore';
-import { changeRecord, recordOf, type Student } from './useStudyStore';
+import { changeRecord, isErased, recordOf, type Student } from './useStudyStore';
 
 /**
  * A reply is no use if the learner answered meanwhile, as it may or may not count that answer. It is
@@ -37,7 +37,7 @@ export async function refreshPack({ id, targetCertId: certId }: Student): Promis
   const held = recordOf(id).sets.flatMap(({ questions }) => questions.map((one) => one.id));
   const heldIds = held.slice(0, OFFLINE_PACK.mostHeldIds);
   const fresh = await askBetweenAnswers(id, () => requestPack(id, { certId, heldIds }));
-  if (!fresh) return;
+  if (!fresh || isErased(id)) return;
   dropFromSets(id, fresh.reply.removedIds);
   await keepPack({ ...fresh.reply, ownerId: id, answeredSince: 0 });
 }

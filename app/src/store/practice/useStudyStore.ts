@@ -85,7 +85,19 @@ export function recordOf(userId: string, state = useStudyStore.getState()): Stud
   return state.records[userId] ?? NO_RECORD;
 }
 
-export function changeRecord(userId: string, change: Partial<StudyRecord>): Promise<boolean> {
+// A reply that was on its way must not bring a deleted account back.
+const erasedIds = new Set<string>();
+
+export const isErased = (userId: string) => erasedIds.has(userId);
+
+export function eraseRecord(userId: string): Promise<boolean> {
+  erasedIds.add(userId);
+  const { [userId]: erased, ...records } = useStudyStore.getState().records;
+  return isStored(() => useStudyStore.setState({ records }));
+}
+
+export async function changeRecord(userId: string, change: Partial<StudyRecord>): Promise<boolean> {
+  if (isErased(userId)) return false;
   const record = { ...recordOf(userId), ...change };
   return isStored(() =>
     useStudyStore.setState(({ records }) => ({ records: { ...records, [userId]: record } })),

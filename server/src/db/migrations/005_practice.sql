@@ -9,7 +9,11 @@ create table practice_sessions (
   started_at timestamptz not null,
   started_on date not null,
   finished_at timestamptz,
-  primary key (user_id, id)
+  -- Numbers the sets that the server starts. Two starts that read the same state claim the same
+  -- number, so only one is saved, and the limits hold without a lock.
+  turn integer,
+  primary key (user_id, id),
+  unique (user_id, turn)
 );
 create index on practice_sessions (user_id, cert_id, started_at) where finished_at is null;
 create index on practice_sessions (user_id, started_on) where section_id is not null;
@@ -61,6 +65,8 @@ create table daily_questions (
   primary key (question_id, date)
 );
 create unique index on daily_questions (cert_id, date) where not replaced;
+
+create index on questions (cert_id, id) where status = 'removed';
 
 -- A question's lasting number within its certification, counted from 0.
 alter table questions add column slot integer not null;

@@ -16,7 +16,7 @@ export async function listAttempts(db: Db, userId: string, page: HistoryPage) {
   const [answeredAt, id] = page.before ?? NEWEST;
   const { rows } = await sql<Omit<PastAttempt, 'answeredAt'> & { answeredAt: Date }>`
     select past.*, (select stem from questions where id = past.question_id)
-    from unnest(${page.modes}::text[]) wanted (mode), lateral (
+    from unnest(array[${sql.join(page.modes)}]) wanted (mode), lateral (
       select id, question_id, mode, choice_index, correct, ms, answered_at from attempts
       where user_id = ${userId} and mode = wanted.mode
         and (answered_at, id) < (${answeredAt}::timestamptz, ${id}::uuid)

@@ -35,24 +35,27 @@ const CLAIM_COLUMNS = sql`
   id, question_id as "questionId", session_id as "sessionId", guest_id as "guestId", mode, correct,
   claimed_mode as "claimedMode", answered_at as "answeredAt", answered_on as "answeredOn"`;
 
+/** A subquery hides the list's length, or PostgreSQL would plan the statement anew for each batch. */
+const idList = (ids: string[]) => sql`(select ${[...new Set(ids)]}::uuid[])::uuid[]`;
+
 /** All that is needed to mark these attempts, in one statement. */
 export function findMarkingFacts(db: Db, userId: string, attempts: readonly Attempt[]) {
-  const ids = attempts.map(({ id }) => id);
-  const questionIds = [...new Set(attempts.map(({ questionId }) => questionId))];
-  const setIds = [...new Set(attempts.flatMap(({ sessionId }) => sessionId ?? []))];
+  const ids = idList(attempts.map(({ id }) => id));
+  const questionIds = idList(attempts.map(({ questionId }) => questionId));
+  const setIds = idList(attempts.flatMap(({ sessionId }) => sessionId ?? []));
   return db
     .selectNoFrom([
       liveQuestionIds(userId).as('liveIds'),
       sql<string[]>`array(
         select id from attempts
-        where user_id = ${userId} and id = any (${ids}::uuid[]))`.as('savedIds'),
+        where user_id = ${userId} and id = any (${ids}))`.as('savedIds'),
       sql<QuestionKey[]>`to_json(array(
-        select question from unnest(${questionIds}::uuid[]) wanted (id), lateral (
+        select question from unnest(${questionIds}) wanted (id), lateral (
           select id, cert_id as "certId", section_id as "sectionId", correct_index as "correctIndex",
                  array(select date from daily_questions where question_id = wanted.id) as "dailyOn"
           from questions where id = wanted.id limit 1) question))`.as('questions'),
       sql<KnownSet[]>`to_json(array(
-        select known from unnest(${setIds}::uuid[]) wanted (id), lateral (
+        select known from unnest(${setIds}) wanted (id), lateral (
           select id, section_id as "sectionId",
                  case when not drawn_offline then started_at end as "serverStartedAt",
                  case when finished_at is null then ${UNANSWERED_IDS} end as "unansweredIds"
@@ -61,7 +64,7 @@ export function findMarkingFacts(db: Db, userId: string, attempts: readonly Atte
       sql<SavedAttempt[]>`to_json(array(
         select earlier from (
           select ${CLAIM_COLUMNS} from attempts
-          where user_id = ${userId} and question_id = any (${questionIds}::uuid[])
+          where user_id = ${userId} and question_id = any (${questionIds})
           union
           select ${CLAIM_COLUMNS} from attempts
           where user_id = ${userId} and mode = 'trial') earlier))`.as('earlier'),

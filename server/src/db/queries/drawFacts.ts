@@ -26,6 +26,7 @@ export interface DrawFacts {
   liveIds: string[];
   usage: WeeklyUsage;
   attemptCount: number;
+  nextTurn: number;
   /** Newest first. */
   openSets: OpenSet[];
 }
@@ -44,6 +45,8 @@ export async function findDrawFacts(db: Db, userId: string, certId: string, toda
       ${liveQuestionIds(userId)} as live_ids,
       ${weeklyUsage(userId, today)} as usage,
       ${attemptCount(userId)} as attempt_count,
+      (select coalesce(max(turn), 0) + 1 from practice_sessions
+       where user_id = ${userId}) as next_turn,
       (select coalesce(json_agg(open), '[]') from (
          select id, section_id as "sectionId", started_at as "startedAt",
            question_ids as "questionIds", ${UNANSWERED_IDS} as "unansweredIds",

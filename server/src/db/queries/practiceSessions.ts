@@ -15,14 +15,20 @@ const SET_COLUMNS = sql`
 
 export type SetRow = DeviceSet & { startedOn: LocalDate; drawnOffline: boolean };
 
-/** False when the learner already has a set with this id. */
-export async function insertSet(db: Db, userId: string, set: SetRow): Promise<boolean> {
+/** False when the learner already has a set with this id or this turn, or has just been deleted. */
+export async function insertSet(db: Db, userId: string, set: SetRow, turn: number) {
   const { numAffectedRows } = await sql`
-    insert into practice_sessions (${SET_COLUMNS})
-    values (${userId}, ${set.id}, ${set.certId}, ${set.sectionId}, ${set.questionIds},
-            ${set.drawnOffline}, ${set.startedAt}, ${set.startedOn})
+    insert into practice_sessions (${SET_COLUMNS}, turn)
+    select id, ${set.id}, ${set.certId}, ${set.sectionId}, ${set.questionIds},
+           ${set.drawnOffline}, ${set.startedAt}, ${set.startedOn}, ${turn}
+    from users where id = ${userId} for key share
     on conflict do nothing`.execute(db);
   return numAffectedRows === 1n;
+}
+
+export async function shortenSet(db: Db, userId: string, id: string, questionIds: string[]) {
+  await sql`update practice_sessions set question_ids = ${questionIds}
+            where user_id = ${userId} and id = ${id}`.execute(db);
 }
 
 /**

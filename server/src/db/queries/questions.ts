@@ -6,12 +6,12 @@ import type { Db } from '../connection';
 export async function findQuestions(db: Db, ids: readonly string[]): Promise<Question[]> {
   if (ids.length === 0) return [];
   const { rows } = await sql<Omit<Question, 'createdAt'> & { createdAt: Date }>`
-    select q.id, q.cert_id, q.section_id, s.name as section_name, q.topic, q.stem, q.choices,
-           q.correct_index, q.explanation, q.why_wrong, 'ai' as source, q.status, q.good_votes,
-           q.bad_votes, q.created_at
-    from unnest(${ids}::uuid[]) with ordinality as wanted (id, position)
-    join questions q using (id)
-    join sections s on s.id = q.section_id
+    select q.id, q.cert_id, q.section_id, q.topic, q.stem, to_json(q.choices) as choices,
+           q.correct_index, q.explanation, to_json(q.why_wrong) as why_wrong, 'ai' as source,
+           q.status, q.good_votes, q.bad_votes, q.created_at,
+           (select name from sections where id = q.section_id) as section_name
+    from unnest(${ids}::uuid[]) with ordinality as wanted (id, position),
+         lateral (select * from questions where id = wanted.id limit 1) q
     order by wanted.position`.execute(db);
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

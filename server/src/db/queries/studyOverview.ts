@@ -26,7 +26,8 @@ export async function findStudyOverview(db: Db, userId: string, certId: string, 
       (select count(*) from (
          select from review_items
          where user_id = users.id and cert_id = cert.id and due_on <= today
-           and (select status from questions where id = question_id) = 'active'
+           and question_id not in (
+             select id from questions where cert_id = ${certId} and status = 'removed')
          order by due_on limit ${sql.lit(REVIEW_PAGE_SIZE)}) due) as reviews_due,
       (select json_build_object('questionId', question_id, 'choiceIndex', choice_index,
                                 'correct', correct)

@@ -1,6 +1,5 @@
 import { drawQuestions, type LocalDate } from '@certspar/core';
 import type { Context } from '../../context';
-import type { Db } from '../../db/connection';
 import { findDrawFacts } from '../../db/queries/drawFacts';
 import { hasSeen } from '../../db/queries/seenQuestions';
 import { notFound } from '../../errors';
@@ -18,17 +17,16 @@ function practicePool(entries: readonly BankEntry[]): Map<string, BankEntry[]> {
   return pool;
 }
 
-interface Asker {
-  userId: string;
-  certId: string;
-  today: LocalDate;
-}
-
 /** A certification's practice questions as they stand for one learner. */
-export async function openLearnerBank(context: Context, db: Db, { userId, certId, today }: Asker) {
-  const facts = await findDrawFacts(db, userId, certId, today);
+export async function openLearnerBank(
+  context: Context,
+  userId: string,
+  certId: string,
+  today: LocalDate,
+) {
+  const facts = await findDrawFacts(context.db, userId, certId, today);
   if (!facts) throw notFound('certification');
-  const entries = await bankIndex(context, certId, { version: facts.bankVersion, transaction: db });
+  const entries = await bankIndex(context, certId, { version: facts.bankVersion });
   const pool = practicePool(entries);
   const unwanted = new Set([...facts.votedBadIds, ...facts.liveIds]);
   const isSeen = (entry: BankEntry) => hasSeen(facts.seen, entry);
@@ -40,6 +38,7 @@ export async function openLearnerBank(context: Context, db: Db, { userId, certId
   });
 
   return {
+    userId,
     facts,
     sections,
     isSeen,

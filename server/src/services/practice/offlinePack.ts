@@ -15,7 +15,7 @@ export async function buildOfflinePack(
 ): Promise<OfflinePack> {
   const { db } = context;
   const { today } = learnerCalendar(context, learner);
-  const bank = await openLearnerBank(context, db, { userId: learner.id, certId, today });
+  const bank = await openLearnerBank(context, learner.id, certId, today);
   const { active, bankVersion, attemptCount } = bank.facts;
 
   // A retired certification asks nothing new, but what was missed in it can still be reviewed.

@@ -1,0 +1,124 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { refusal } from '../../test/fakeServer';
+import { MIKA, press, renderApp } from '../../test/renderApp';
+import { overview, pack, QUESTION, receiptFor, SET, studyReplies } from '../../test/study';
+import { forgetStudyData } from '../store/forgetStudyData';
+import { useAccountStore } from '../store/useAccountStore';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+const START = 'POST /v1/practice-sessions';
+const FILLING = { certId: SET.certId, state: 'filling', published: 3, needed: 10, message: null };
+const allStored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+describe('Home', () => {
+  it.each([
+    ['a failure', {}, "That didn't load"],
+    ['no connection', { online: false }, 'Needs connection.'],
+  ])('shows %s when it has nothing yet', async (_, setup, text) => {
+    await renderApp(setup);
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  it("goes by the server's date, and shows 0 for a streak that is lost", async () => {
+    await renderApp({
+      user: { ...MIKA, examDate: '2027-02-04' },
+      replies: { 'GET /v1/home': overview({ streak: 9, lastStudyDate: '2027-01-09' }) },
+    });
+    expect(await screen.findByLabelText(/^0 day streak/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('23 Days to your exam')).toBeOnTheScreen();
+  });
+});
+
+describe('a question', () => {
+  it('takes one of two taps, stores it and gives its verdict while the server is silent', async () => {
+    let giveUp;
+    const silence = () => new Promise((_, reject) => (giveUp = reject));
+    await renderApp({ at: ['Practice'], replies: { [START]: SET, 'POST /v1/attempts': silence } });
+    const wrong = await screen.findByRole('button', { name: 'C: 32' });
+    const right = screen.getByRole('button', { name: 'B: 30' });
+    await act(async () => [wrong, right].forEach((choice) => fireEvent.press(choice)));
+
+    expect(await screen.findByText(QUESTION.whyWrong[2])).toBeOnTheScreen();
+    expect(screen.getByText(QUESTION.stem, { normalizer: (text) => text })).toBeOnTheScreen();
+    expect(notificationAsync.mock.calls).toEqual([['error']]);
+    expect(JSON.parse(await AsyncStorage.getItem('certspar.study'))).toMatchObject({
+      version: 1,
+      state: { records: { [MIKA.id]: { outbox: { attempts: [{ choiceIndex: 2 }] } } } },
+    });
+    giveUp(new Error('Timed out'));
+  });
+
+  it('says so when the device is full, and still sends the answer', async () => {
+    const { calls } = await renderApp({ at: ['Practice'], replies: studyReplies() });
+    await screen.findByRole('button', { name: 'B: 30' });
+    const write = AsyncStorage.setItem.getMockImplementation();
+    AsyncStorage.setItem.mockImplementation((key, value) =>
+      key === 'certspar.study' ? Promise.reject(new Error('Disk full')) : write(key, value),
+    );
+    await press('B: 30');
+    AsyncStorage.setItem.mockImplementation(write);
+    expect(await screen.findByText(/This device is full/)).toBeOnTheScreen();
+    expect(calls.filter(({ route }) => route === 'POST /v1/attempts')).toHaveLength(1);
+  });
+
+  it('waits for a bank that is being written, and starts by itself', async () => {
+    let bank = FILLING;
+    await renderApp({
+      at: ['Practice'],
+      replies: {
+        [START]: () => (bank.state === 'ready' ? SET : bank),
+        [`GET /v1/certifications/${SET.certId}/bank`]: () => bank,
+      },
+    });
+    expect(await screen.findByLabelText('3 of 10 questions ready')).toBeOnTheScreen();
+    bank = { ...FILLING, state: 'ready' };
+    expect(await screen.findByRole('button', { name: 'B: 30' })).toBeEnabled();
+  });
+
+  it('shows a limit that only the server knew of', async () => {
+    await renderApp({ at: ['Practice'], replies: { [START]: refusal(403, 'practice_limit') } });
+    expect(await screen.findByText('Weekly limit reached')).toBeOnTheScreen();
+  });
+});
+
+describe('the device', () => {
+  it('reviews a question that is kept for battles without ever storing it', async () => {
+    const due = { userId: MIKA.id, stage: 0, dueAt: '2027-01-12T00:00:00Z', dueOn: '2027-01-12' };
+    const item = { ...due, questionId: QUESTION.id, question: { ...QUESTION, battleOnly: true } };
+    await renderApp({
+      at: ['Review'],
+      replies: {
+        'GET /v1/home': overview({ reviewsDue: 1 }),
+        'POST /v1/offline-packs': pack({ questions: [], dailies: [] }),
+        'GET /v1/review': { items: [item], nextCursor: null },
+        'POST /v1/attempts': receiptFor,
+      },
+    });
+    await press('Review 1 question');
+    await press('C: 32');
+    expect(await screen.findByText(QUESTION.explanation)).toBeOnTheScreen();
+    expect(await allStored()).not.toContain(QUESTION.explanation);
+  });
+
+  it('keeps nothing from replies that arrive after their account was deleted', async () => {
+    const user = { ...MIKA, id: '99999999-9999-4999-8999-999999999999' };
+    const releases = [];
+    const held = (reply) => () => new Promise((resolve) => releases.push(() => resolve(reply)));
+    await renderApp({
+      user,
+      replies: { 'GET /v1/home': held(overview()), 'POST /v1/offline-packs': held(pack()) },
+    });
+    await waitFor(() => expect(releases).toHaveLength(2));
+    await act(() => useAccountStore.getState().signOut());
+    await forgetStudyData(user.id);
+    await act(async () => releases.forEach((release) => release()));
+    expect(await allStored()).not.toContain(user.id);
+  });
+});
