@@ -7,7 +7,7 @@ export interface Slot {
   topic: string;
 }
 
-export interface TopicCount extends Slot {
+interface TopicCount extends Slot {
   count: number;
 }
 

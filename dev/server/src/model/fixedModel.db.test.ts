@@ -66,6 +66,29 @@ describe('through the real pipeline', () => {
     expect(await reportGeneration(server.db)).toMatchObject({ published: 720, yield: 1 });
   });
 
+  it.each(['en', 'ja'])(
+    'gives new learners a battle, a set, a Daily Question and terms, in %s',
+    async (language) => {
+      const certId = banks.findLast(
+        (one) => one.language === language && one.items.length === 10,
+      ).id;
+      const learners = await Promise.all(
+        [1, 2].map(() => server.learner({ targetCertId: certId })),
+      );
+      const sockets = await Promise.all(learners.map((one) => one.connect()));
+      for (const socket of sockets) socket.emit('queue:join', { certId, ranked: false });
+      expect((await sockets[0].next('battle:question')).question.choices).toHaveLength(4);
+      for (const socket of sockets) socket.close();
+
+      const learner = await server.learner({ targetCertId: certId });
+      const draw = () => learner.post('/v1/practice-sessions', { certId, mode: 'practice' });
+      await expect.poll(async () => (await draw()).body.questions?.length).toBe(10);
+      expect((await learner.post('/v1/offline-packs', { certId })).body.dailies).not.toEqual([]);
+      const readTerms = () => learner.get(`/v1/certifications/${certId}/glossary`);
+      await expect.poll(async () => (await readTerms()).body.items.length).toBeGreaterThan(7);
+    },
+  );
+
   it('publishes all of a file with many sections, across a restart of the stand-in', async () => {
     const bank = banks.find(({ sections, items }) => sections.length > 12 && items.length < 60);
     await requestQuestions(server.context, bank.id, { learner: null, address: '', needed: 3 });
