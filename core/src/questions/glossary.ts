@@ -4,7 +4,7 @@ import { countCharacters, foldForSearch, isStorableText } from '../common/text';
 import type { RejectionReason } from './generationSchemas';
 import { bankStatusSchema } from './schemas';
 
-const glossaryTermSchema = z.object({
+export const glossaryTermSchema = z.object({
   id: idSchema,
   term: z.string(),
   definition: z.string(),
