@@ -261,3 +261,12 @@ test('the Daily Question is that of the day on which it is answered', async ({ w
   await expect(text(page, 'Practise without limits')).toBeHidden();
   await expect.poll(() => totalsOf(learner)).toEqual({ daily: 2 });
 });
+
+test('a certification that nobody has opened gets its Daily Question written', async ({
+  world,
+  phone,
+}) => {
+  const learner = await world.learner({ certId: 'jlpt-n3' });
+  await answerQuestion(world, await phone(learner, { path: '/daily' }));
+  await expect.poll(() => totalsOf(learner)).toEqual({ daily: 1 });
+});

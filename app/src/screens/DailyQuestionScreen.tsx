@@ -1,15 +1,14 @@
-import Button from '../components/Button';
 import DataView from '../components/DataView';
+import DailyWait from '../components/question/DailyWait';
 import QuestionPage from '../components/question/QuestionPage';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
 import { useDailyQuestion } from '../hooks/practice/useDailyQuestion';
 import { useLeave } from '../hooks/useLeave';
-import type { ScreenProps } from '../navigation/types';
 import { dayName } from '../utils/studyWording';
 
-export default function DailyQuestionScreen({ navigation }: ScreenProps<'DailyQuestion'>) {
+export default function DailyQuestionScreen() {
   const leave = useLeave();
   const { source, answer } = useDailyQuestion();
   const daily = source.data;
@@ -33,20 +32,18 @@ export default function DailyQuestionScreen({ navigation }: ScreenProps<'DailyQu
   return (
     <Screen header={header}>
       <DataView source={source}>
-        {({ choiceIndex }) => (
-          <StateMessage
-            icon="sunny"
-            hue="caution"
-            title={choiceIndex !== null ? 'Done for today' : 'No Daily Question yet'}
-            detail={
-              choiceIndex !== null
-                ? 'A new one arrives tomorrow.'
-                : 'It arrives once this exam has questions. Your first set gets them written.'
-            }
-          >
-            <Button label="Start practice" onPress={() => navigation.replace('Practice')} />
-          </StateMessage>
-        )}
+        {({ choiceIndex }) =>
+          choiceIndex === null ? (
+            <DailyWait />
+          ) : (
+            <StateMessage
+              icon="sunny"
+              hue="caution"
+              title="Done for today"
+              detail="A new one arrives tomorrow."
+            />
+          )
+        }
       </DataView>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { userSchema } from '../account/schemas';
 import { certIdSchema, sectionSchema } from '../catalog/schemas';
 import { idSchema, instantSchema, localDateSchema, pageOf } from '../common/schemas';
-import { choiceIndexSchema, questionSchema } from '../questions/schemas';
+import { bankStatusSchema, choiceIndexSchema, questionSchema } from '../questions/schemas';
 import { voteValueSchema } from '../votes/schemas';
 
 /** What a device holds for use offline: questions to draw from, and days ahead of today. */
@@ -21,7 +21,7 @@ export function placeAndIdCursor(place: z.ZodType<string, string>) {
     .optional();
 }
 
-export const weeklyUsageSchema = z.object({
+const weeklyUsageSchema = z.object({
   isoWeek: z.string(),
   practiceQuestions: z.int(),
   sectionPracticeUsed: z.int(),
@@ -98,8 +98,10 @@ export const reviewPageSchema = pageOf(reviewItemSchema);
 
 export const packRequestSchema = z.object({
   certId: certIdSchema,
-  /** The questions of the device's unfinished sets. */
+  /** The questions of the sets that the device holds. */
   heldIds: z.array(idSchema).max(OFFLINE_PACK.mostHeldIds).default([]),
+  /** The learner is waiting, so an empty bank should be written now. */
+  fillsEmptyBank: z.boolean().optional(),
 });
 export type PackRequest = z.infer<typeof packRequestSchema>;
 
@@ -116,6 +118,8 @@ export const offlinePackSchema = studyOverviewSchema
     dailies: z.array(z.object({ date: z.iso.date(), question: questionSchema })),
     /** Those of `heldIds` that have been removed. */
     removedIds: z.array(idSchema),
+    /** How that writing is going, if `fillsEmptyBank` asked for it. */
+    bank: bankStatusSchema.optional(),
   });
 export type OfflinePack = z.infer<typeof offlinePackSchema>;
 

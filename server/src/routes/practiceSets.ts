@@ -7,11 +7,17 @@ import {
   trialRequestSchema,
   trialSetSchema,
 } from '@certspar/core';
+import type { FastifyRequest } from 'fastify';
 import { learnerOf } from '../http/access';
 import type { Routes } from '../http/createApi';
 import { buildOfflinePack } from '../services/practice/offlinePack';
 import { startSet } from '../services/practice/sets';
 import { startTrial } from '../services/practice/trial';
+
+const callerOf = (request: FastifyRequest) => ({
+  learner: learnerOf(request),
+  address: request.ip,
+});
 
 export const practiceSetRoutes: Routes = (api, context) => {
   api.post(
@@ -25,8 +31,7 @@ export const practiceSetRoutes: Routes = (api, context) => {
       },
     },
     async (request, reply) => {
-      const caller = { learner: learnerOf(request), address: request.ip };
-      const started = await startSet(context, { ...request.body, ...caller });
+      const started = await startSet(context, { ...request.body, ...callerOf(request) });
       return reply.status('state' in started ? 202 : 200).send(started);
     },
   );
@@ -57,6 +62,6 @@ export const practiceSetRoutes: Routes = (api, context) => {
         response: { 200: offlinePackSchema },
       },
     },
-    (request) => buildOfflinePack(context, learnerOf(request), request.body),
+    (request) => buildOfflinePack(context, callerOf(request), request.body),
   );
 };

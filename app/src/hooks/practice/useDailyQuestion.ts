@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { answerDaily, type Choice } from '../../store/practice/answers';
 import { studyToday } from '../../store/practice/studyClock';
 import { useLearner } from '../useLearner';
-import { useOnline } from '../useOnline';
 import { usePackedProgress } from './usePackedProgress';
 
 interface Daily {
@@ -16,12 +15,11 @@ interface Daily {
 /** Always the question of the day on which it is shown, whenever the reminder came. */
 export function useDailyQuestion() {
   const { id } = useLearner();
-  const isOnline = useOnline();
   // An answer stays on the screen to be read, even as midnight passes.
   const [answered, setAnswered] = useState<Daily>();
-  const source = usePackedProgress(({ today, dailyAnswer }, pack, isAwaited): Daily | undefined => {
+  const source = usePackedProgress(({ today, dailyAnswer }, pack): Daily | undefined => {
     const question = pack.dailies.find(({ date }) => date === today)?.question;
-    if (!question && (isAwaited || !isOnline || pack.today !== today)) return undefined;
+    if (!question && pack.today < today) return undefined;
     const isReplaced = dailyAnswer !== null && dailyAnswer.questionId !== question?.id;
     const choiceIndex = dailyAnswer?.choiceIndex ?? null;
     return { date: today, question: isReplaced ? undefined : question, choiceIndex };

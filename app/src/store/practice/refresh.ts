@@ -1,4 +1,4 @@
-import { OFFLINE_PACK } from '@certspar/core';
+import { OFFLINE_PACK, type PackRequest } from '@certspar/core';
 import { fetchOverview, requestPack } from '../../services/practice';
 import { dropFromSets } from './heldSets';
 import { hasUnsentStudy, sendOutbox } from './outbox';
@@ -33,11 +33,13 @@ export async function refreshOverview(student: Student): Promise<void> {
   await changeRecord(id, { overview: fresh.reply });
 }
 
-export async function refreshPack({ id, targetCertId: certId }: Student): Promise<void> {
+export async function refreshPack(student: Student, options?: Pick<PackRequest, 'fillsEmptyBank'>) {
+  const { id, targetCertId: certId } = student;
   const held = recordOf(id).sets.flatMap(({ questions }) => questions.map((one) => one.id));
-  const heldIds = held.slice(0, OFFLINE_PACK.mostHeldIds);
-  const fresh = await askBetweenAnswers(id, () => requestPack(id, { certId, heldIds }));
-  if (!fresh || isErased(id)) return;
-  dropFromSets(id, fresh.reply.removedIds);
-  await keepPack({ ...fresh.reply, ownerId: id, answeredSince: 0 });
+  const request = { certId, heldIds: held.slice(0, OFFLINE_PACK.mostHeldIds), ...options };
+  const pack = (await askBetweenAnswers(id, () => requestPack(id, request)))?.reply;
+  if (!pack || isErased(id)) return undefined;
+  dropFromSets(id, pack.removedIds);
+  await keepPack({ ...pack, ownerId: id, answeredSince: 0 });
+  return pack;
 }

@@ -8,7 +8,7 @@ import { markChoice, type Choice } from './answers';
 import { isStored } from './isStored';
 import { changeRecord, recordOf } from './useStudyStore';
 
-export interface HeldTrial extends TrialSet {
+interface HeldTrial extends TrialSet {
   guestId: string;
   /** In the order of the questions. */
   answers: MarkedAttempt[];

@@ -17,7 +17,7 @@ export interface OpenSet {
   answers: SetAnswer[];
 }
 
-export interface DrawFacts {
+interface DrawFacts {
   active: boolean;
   bankVersion: number;
   sections: Pick<Section, 'id' | 'name' | 'weight'>[];

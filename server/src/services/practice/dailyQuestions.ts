@@ -32,7 +32,7 @@ export async function pickDailyQuestions(
   const offers = Array.from({ length: count }, (_, day) => shiftDate(from, day))
     .filter((date) => !standing.some((pick) => pick.date === date))
     .flatMap((date, turn) => {
-      const entry = inLine[turn % inLine.length];
+      const entry = inLine[turn];
       return entry ? [{ date, questionId: entry.id }] : [];
     });
   if (offers.length === 0) return standing;

@@ -1,7 +1,14 @@
-import { OFFLINE_PACK, shiftDate, type OfflinePack, type PackRequest } from '@certspar/core';
+import {
+  OFFLINE_PACK,
+  SET_SIZE,
+  shiftDate,
+  type OfflinePack,
+  type PackRequest,
+} from '@certspar/core';
 import type { Context } from '../../context';
 import { findQuestions, listRemovedIds } from '../../db/queries/questions';
 import type { Learner } from '../../db/tables/accounts';
+import { requestQuestions } from '../banks/demand';
 import { pickDailyQuestions } from './dailyQuestions';
 import { openLearnerBank } from './learnerBank';
 import { listReviewItems } from './review';
@@ -10,10 +17,11 @@ import { learnerCalendar } from './today';
 /** What a device needs in order to go on studying for a few days without the server. */
 export async function buildOfflinePack(
   context: Context,
-  learner: Learner,
-  { certId, heldIds }: PackRequest,
+  caller: { learner: Learner; address: string },
+  { certId, heldIds, fillsEmptyBank }: PackRequest,
 ): Promise<OfflinePack> {
   const { db } = context;
+  const { learner } = caller;
   const { today } = learnerCalendar(context, learner);
   const bank = await openLearnerBank(context, learner.id, certId, today);
   const { active, bankVersion, attemptCount } = bank.facts;
@@ -25,6 +33,7 @@ export async function buildOfflinePack(
   const picks = active ? await pickDailyQuestions(context, certId, pool, days) : [];
   const picked = await findQuestions(db, bank.sendable(picks.map(({ questionId }) => questionId)));
   const dueBy = shiftDate(today, OFFLINE_PACK.daysAhead);
+  const mustFill = fillsEmptyBank && active && drawn.length === 0;
 
   return {
     certId,
@@ -40,5 +49,8 @@ export async function buildOfflinePack(
       return question ? [{ date, question }] : [];
     }),
     removedIds: await listRemovedIds(db, heldIds),
+    bank: mustFill
+      ? await requestQuestions(context, certId, { ...caller, needed: SET_SIZE })
+      : undefined,
   };
 }
