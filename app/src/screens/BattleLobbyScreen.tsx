@@ -5,6 +5,7 @@ import InvitationCard from '../components/battle/InvitationCard';
 import RecentBattles from '../components/battle/RecentBattles';
 import Searching from '../components/battle/Searching';
 import Button from '../components/Button';
+import TargetTopBar from '../components/catalog/TargetTopBar';
 import ErrorNotice from '../components/ErrorNotice';
 import ListRow from '../components/ListRow';
 import OfflineNotice from '../components/OfflineNotice';
@@ -20,7 +21,7 @@ import type { ScreenProps } from '../navigation/types';
 import { BATTLE_FORMAT } from '../utils/battleWording';
 
 export default function BattleLobbyScreen({ navigation }: ScreenProps<'BattleLobby'>) {
-  const { targetCertId, targetCertName } = useLearner();
+  const { targetCertId } = useLearner();
   const { search, failure, joinQueue, cancel } = useSearch();
   const isOffline = !useOnline();
   const [isTypingCode, setTypingCode] = useState(false);
@@ -52,7 +53,10 @@ export default function BattleLobbyScreen({ navigation }: ScreenProps<'BattleLob
   );
 
   return (
-    <Screen header={<TopBar eyebrow={targetCertName} title="Battle" />} footer={footer}>
+    <Screen
+      header={search ? <TopBar title="Battle" /> : <TargetTopBar title="Battle" />}
+      footer={footer}
+    >
       <OfflineNotice consequence="Battles need a connection." />
       {!search?.wanted.rivalName && <InvitationCard />}
       {search ? (

@@ -4,7 +4,7 @@ import { sendCancel, sendSearch, type SearchRequest } from '../services/battles'
 import { hasErrorCode } from '../services/http';
 import { isSocketConnected } from '../services/socket';
 
-export type Wanted = SearchRequest & {
+type Wanted = SearchRequest & {
   /** Set when the wait is for one person. */
   rivalName?: string;
 };

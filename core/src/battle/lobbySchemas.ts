@@ -45,7 +45,7 @@ export type ChallengeRef = z.infer<typeof challengeRefSchema>;
 
 export const newChallengeSchema = z.object({ certId: certIdSchema });
 
-export const invitationSchema = z.object({
+const invitationSchema = z.object({
   from: personSchema,
   certId: certIdSchema,
   certName: z.string(),

@@ -9,7 +9,7 @@ const pairOf = <Item extends z.ZodType>(item: Item) => z.tuple([item, item]);
 const sideSchema = z.literal([0, 1]);
 
 /** A friendly battle is a challenge or a rematch. Only a ranked one is rated. */
-export const battleKindSchema = z.enum(['quick', 'ranked', 'friendly']);
+const battleKindSchema = z.enum(['quick', 'ranked', 'friendly']);
 export type BattleKind = z.infer<typeof battleKindSchema>;
 
 export const battleRefSchema = z.object({ battleId: idSchema });

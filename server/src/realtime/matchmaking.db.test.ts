@@ -7,12 +7,14 @@ import { seedQuestions } from '../../test/questions';
 import { startTestServer, suiteServer } from '../../test/testServer';
 
 const model = await startModelServer({ callMs: 300 });
-const server = suiteServer({ model: model.connect() });
+// A battle's draw would otherwise grow each bank.
+const env = { BANK_TARGET: '5', BANK_LIMIT: '5' };
+const server = suiteServer({ env, model: model.connect() });
 let second;
 const startInstance = () =>
   startTestServer({
     model: model.connect(),
-    env: { DATABASE_URL: server.databaseUrl, DATABASE_POOL_SIZE: '3' },
+    env: { ...env, DATABASE_URL: server.databaseUrl, DATABASE_POOL_SIZE: '3' },
   });
 
 beforeAll(async () => {

@@ -5,6 +5,7 @@ import { useTicker } from '../../hooks/battle/useTicker';
 import { useSocketConnected } from '../../hooks/useSocket';
 import type { Search } from '../../store/useSearchStore';
 import { KIND_NAMES } from '../../utils/battleWording';
+import { minutesAndSeconds } from '../../utils/studyWording';
 import AppText from '../AppText';
 import Button from '../Button';
 import BankWait from '../question/BankWait';
@@ -24,7 +25,6 @@ export default function Searching({ search: { wanted, startedAt, bank }, onCance
   const isConnected = useSocketConnected();
   const patience = (now - Math.max(startedAt, renewedAt)) / ASK_AFTER_MS;
   const isAsking = patience >= 1 && !bank;
-  const seconds = Math.max(0, Math.floor((now - startedAt) / 1_000));
   const queueKind = wanted.event === 'queue:join' && (wanted.payload.ranked ? 'ranked' : 'quick');
 
   function words(): [title: string, detail: string] {
@@ -43,7 +43,7 @@ export default function Searching({ search: { wanted, startedAt, bank }, onCance
         <Stack gap="sm" align="center" justify="center" style={styles.area}>
           <Ring share={Math.min(1, patience)} size={theme.size.roundButton} thickness={8}>
             <AppText variant="figureLarge" role="timer">
-              {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, '0')}
+              {minutesAndSeconds(Math.max(0, now - startedAt))}
             </AppText>
           </Ring>
           <AppText variant="label" tone="accent" style={styles.kind}>

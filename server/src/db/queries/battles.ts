@@ -5,7 +5,7 @@ import {
   type BattleStart,
   type BattleState,
 } from '@certspar/core';
-import { sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import type { Db } from '../connection';
 
 /** A battle, live or over. */
@@ -69,7 +69,8 @@ export async function insertBattle(db: Db, record: BattleRecord): Promise<boolea
       select id from users where id in (${first}, ${second}) order by id for key share
     ), seats as (
       select user_id from battle_seats
-      where user_id = any (array(select id from players)) and battle_id is null
+      where user_id in (${first}, ${second}) and battle_id is null
+        and (select count(*) from players) = 2
         and ticket = case user_id when ${first} then ${state.seats[0].ticket}::bigint
                                   else ${state.seats[1].ticket}::bigint end
       order by user_id for update
@@ -89,12 +90,14 @@ export async function insertBattle(db: Db, record: BattleRecord): Promise<boolea
   return Boolean(numAffectedRows);
 }
 
+// Every answer runs this, so it skips even the cost of a template.
+const UPDATE_LIVE_BATTLE = `
+  update live_battles set version = $2, due_at = $3, state = $4 where id = $1 and version = $2 - 1`;
+
 /** Stores a state only over the version that it was made from, and says if it did. */
 export async function updateLiveBattle(db: Db, id: string, state: BattleState): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    update live_battles
-    set version = version + 1, due_at = ${nextDeadline(state).at}, state = ${JSON.stringify(state)}
-    where id = ${id} and version = ${state.version - 1}`.execute(db);
+  const values = [id, state.version, nextDeadline(state).at, JSON.stringify(state)];
+  const { numAffectedRows } = await db.executeQuery(CompiledQuery.raw(UPDATE_LIVE_BATTLE, values));
   return Boolean(numAffectedRows);
 }
 

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { Hall } from './hall';
 import { Heartbeat } from './heartbeat';
@@ -11,6 +12,8 @@ import type { Venue } from './venue';
 import { WaitingRoom } from './waitingRoom';
 
 const SWEEP_MS = 1_000;
+// Shorter than a reveal, so that a lost hint does not delay the next question.
+const CATCH_UP_MS = 2_000;
 
 /** Everything that runs battles on one instance. */
 export interface Arena {
@@ -26,7 +29,9 @@ export async function openArena(context: Context): Promise<Arena> {
   const heartbeat = new Heartbeat(context);
   const hints = new Hints(bus, heartbeat.host);
   const receipts = new Receipts();
-  const venue = { ...context, heartbeat, hints, receipts, shelf: new QuestionShelf(context) };
+  const shelf = new QuestionShelf(context);
+  const limitSettlements = pLimit(Math.ceil(context.settings.DATABASE_POOL_SIZE / 2));
+  const venue = { ...context, heartbeat, hints, receipts, shelf, limitSettlements };
 
   const hall: Hall = new Hall(venue, (ticket) => waitingRoom.callUp(ticket));
   const matchmaker = new Matchmaker(venue, hall);
@@ -36,15 +41,19 @@ export async function openArena(context: Context): Promise<Arena> {
   });
   await heartbeat.whenInformed();
   await hints.listen((battleIds) => hall.catchUp(battleIds));
+  bus.onGap(() => hall.catchUpAll());
 
-  async function repeat(chore: () => Promise<void>) {
-    while (await sleep(SWEEP_MS, true, { signal: closing }).catch(() => false)) {
+  async function repeat(everyMs: number, chore: () => Promise<void>) {
+    while (await sleep(everyMs, true, { signal: closing }).catch(() => false)) {
       await logFailure(venue, chore());
     }
   }
-  const chores = [() => hall.sweep(), () => waitingRoom.sweep(), () => receipts.save(db)].map(
-    repeat,
-  );
+  const chores = [
+    repeat(SWEEP_MS, () => hall.sweep()),
+    repeat(SWEEP_MS, () => waitingRoom.sweep()),
+    repeat(SWEEP_MS, () => receipts.save(db)),
+    repeat(CATCH_UP_MS, () => hall.catchUpAll()),
+  ];
 
   async function close() {
     hall.close();

@@ -78,7 +78,12 @@ export class Hall {
     }
   }
 
-  /** Makes up for lost hints and failed writes, and moves on the battles that nobody else has. */
+  /** Makes up for lost hints. */
+  catchUpAll(): Promise<void> {
+    return this.catchUp([...this.battles.keys()]);
+  }
+
+  /** Makes up for failed writes, and moves on the battles that nobody else has. */
   async sweep(): Promise<void> {
     for (const [id, battle] of this.battles) {
       if (battle.isDispensable) {
@@ -86,7 +91,6 @@ export class Hall {
         this.battles.delete(id);
       } else battle.checkPresenceIfIdle();
     }
-    await this.catchUp([...this.battles.keys()]);
 
     const { db, heartbeat } = this.venue;
     const longAgo = heartbeat.now() - OUTAGE_KNOWN_MS;

@@ -122,7 +122,7 @@ export class LiveBattle {
 
   private async write(record: BattleRecord): Promise<BattleRecord | null> {
     const { card, state } = record;
-    if (state.outcome) return settleBattle(this.venue, record);
+    if (state.outcome) return this.venue.limitSettlements(settleBattle, this.venue, record);
     return (await updateLiveBattle(this.venue.db, card.battleId, state)) ? record : null;
   }
 

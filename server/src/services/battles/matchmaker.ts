@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { BATTLE, forBoth, openingState, pairContenders, type Pair } from '@certspar/core';
 import { insertBattle, type BattleRecord } from '../../db/queries/battles';
 import { listWaitingSeats, type Queue, type WaitingSeat } from '../../db/queries/battleSeats';
-import type { BankEntry } from '../bankIndex';
+import { bankIndex, type BankEntry } from '../bankIndex';
 import type { Hall } from './hall';
 import { logFailure } from './persistence';
 import type { Venue } from './venue';
@@ -41,28 +41,32 @@ export class Matchmaker {
   }
 
   private async look(queue: Queue): Promise<void> {
-    const { db, heartbeat, shelf } = this.venue;
+    const { db, heartbeat } = this.venue;
     await heartbeat.whenInformed();
     const seats = await listWaitingSeats(db, queue, heartbeat.downHosts(), MOST_SEATS_PER_LOOK);
     const pairs = pairContenders(queue.kind, seats, heartbeat.now());
     if (pairs.length === 0) return;
-    const pool = await shelf.poolOf(queue.certId, seats[0]?.bankVersion);
-    if (pool.length < BATTLE.questions) return;
+    const bank = await bankIndex(this.venue, queue.certId, { version: seats[0]?.bankVersion });
+    if (bank.length < BATTLE.questions) return;
     // One at a time, so that a rush of joiners never queues ahead of answers for a connection.
     for (const pair of pairs) {
-      if (!(await this.start(queue, pair, pool))) return this.lookSoon(queue);
+      if (!(await this.start(queue, pair, bank))) return this.lookSoon(queue);
     }
     if (seats.length === MOST_SEATS_PER_LOOK) this.lookSoon(queue);
   }
 
-  private async start({ certId, kind }: Queue, pair: Pair<WaitingSeat>, pool: BankEntry[]) {
+  private async start(
+    { certId, kind }: Queue,
+    pair: Pair<WaitingSeat>,
+    bank: readonly BankEntry[],
+  ) {
     const { db, clock, heartbeat, hints, shelf } = this.venue;
     const playerIds = forBoth((side) => pair[side].userId);
     const players = forBoth((side) => {
       const { displayName, avatarUrl } = pair[side];
       return { displayName, avatarUrl };
     });
-    const questions = await shelf.draw(certId, pool, playerIds);
+    const questions = await shelf.draw(certId, bank, playerIds);
     const keys = questions.map(({ correctIndex }) => correctIndex);
     const record: BattleRecord = {
       card: {

@@ -3,7 +3,8 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { findQuestions } from '../../db/queries/questions';
 import { findSeenBits, hasSeen } from '../../db/queries/seenQuestions';
-import { bankIndex, type BankEntry } from '../bankIndex';
+import type { BankEntry } from '../bankIndex';
+import { noteBankUse } from '../banks/demand';
 
 /** Draws battles' questions, and shares one copy of each between the battles that use it. */
 export class QuestionShelf {
@@ -12,18 +13,15 @@ export class QuestionShelf {
 
   constructor(private readonly context: Context) {}
 
-  async poolOf(certId: string, version?: number): Promise<BankEntry[]> {
-    const bank = await bankIndex(this.context, certId, { version });
+  async draw(certId: string, bank: readonly BankEntry[], playerIds: string[]): Promise<Question[]> {
+    const { db, random } = this.context;
     const pool = this.pools.get(bank) ?? battlePool(bank);
     this.pools.set(bank, pool);
-    return pool;
-  }
-
-  async draw(certId: string, pool: BankEntry[], playerIds: string[]): Promise<Question[]> {
-    const { db, random } = this.context;
     const seen = await findSeenBits(db, playerIds, certId);
-    const drawn = drawForBattle(pool, (entry) => hasSeen(seen, entry), random);
-    return this.read(drawn.map(({ id }) => id));
+    const isSeen = (entry: BankEntry) => hasSeen(seen, entry);
+    const unseenCount = bank.length - bank.filter(isSeen).length;
+    void noteBankUse(this.context, certId, { activeCount: bank.length, unseenCount });
+    return this.read(drawForBattle(pool, isSeen, random).map(({ id }) => id));
   }
 
   async read(ids: string[]): Promise<Question[]> {

@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import type { Context } from '../../context';
 import type { Heartbeat } from './heartbeat';
 import type { Hints } from './hints';
@@ -10,4 +11,6 @@ export interface Venue extends Context {
   hints: Hints;
   receipts: Receipts;
   shelf: QuestionShelf;
+  /** Holds settlements to half the pool, so that a wave of them leaves connections for answers. */
+  limitSettlements: LimitFunction;
 }
