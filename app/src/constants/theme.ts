@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 const hues = {
   accent: '#3CC4F0',
@@ -68,6 +68,7 @@ export const theme = {
       textTransform: 'uppercase',
     },
   },
+  codeFont: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   /** Milliseconds. */
   motion: { press: 120, reveal: 200, bar: 400 },
 } as const;

@@ -1,6 +1,33 @@
+import { weakestSection } from '@certspar/core';
+import DataView from '../components/DataView';
+import SyncNotice from '../components/practice/SyncNotice';
+import SectionBars from '../components/results/SectionBars';
 import Screen from '../components/Screen';
+import Suggestions from '../components/study/Suggestions';
+import WeakestSectionCard from '../components/study/WeakestSectionCard';
 import TopBar from '../components/TopBar';
+import { useDiagnosis } from '../hooks/study/useDiagnosis';
+import { useLearner } from '../hooks/useLearner';
 
 export default function DiagnosisScreen() {
-  return <Screen header={<TopBar leave="back" title="Diagnosis" />}>{null}</Screen>;
+  const { targetCertName } = useLearner();
+  const source = useDiagnosis();
+
+  return (
+    <Screen header={<TopBar leave="back" eyebrow={targetCertName} title="Diagnosis" />}>
+      <DataView source={source}>
+        {({ sections, suggestions }) => {
+          const attempted = sections.filter(({ answered }) => answered > 0);
+          return (
+            <>
+              <SyncNotice isCutOff={source.error !== null} />
+              <WeakestSectionCard sections={sections} />
+              <Suggestions suggestions={suggestions} sectionId={weakestSection(sections)?.id} />
+              {attempted.length > 0 && <SectionBars sections={attempted} />}
+            </>
+          );
+        }}
+      </DataView>
+    </Screen>
+  );
 }

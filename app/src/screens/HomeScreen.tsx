@@ -6,6 +6,7 @@ import PracticeLauncher from '../components/home/PracticeLauncher';
 import StreakCard from '../components/home/StreakCard';
 import SyncNotice from '../components/practice/SyncNotice';
 import Screen from '../components/Screen';
+import ReminderNudge from '../components/study/ReminderNudge';
 import { useStudyProgress } from '../hooks/practice/useStudyProgress';
 
 export default function HomeScreen() {
@@ -23,6 +24,7 @@ export default function HomeScreen() {
           </>
         )}
       </DataView>
+      <ReminderNudge />
     </Screen>
   );
 }

@@ -9,13 +9,14 @@ import DeleteAccountRow from '../components/profile/DeleteAccountRow';
 import SignOutRow from '../components/profile/SignOutRow';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import ReminderRow from '../components/study/ReminderRow';
 import TopBar from '../components/TopBar';
 import { useLearner } from '../hooks/useLearner';
 import type { ScreenProps } from '../navigation/types';
 
 export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const learner = useLearner();
-  const { displayName, email, plan, targetCertName, examDate, reminderTime } = learner;
+  const { displayName, email, plan, targetCertName, examDate } = learner;
   const examDay = examDate ? format(parseISO(examDate), 'EEEE d MMMM yyyy') : 'Not set';
   const edit = () => navigation.navigate('EditProfile');
 
@@ -51,7 +52,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onPress={edit}
         />
         <ListRow icon="calendar" title="Exam date" detail={examDay} onPress={edit} />
-        <ListRow icon="notifications" title="Reminder time" detail={reminderTime} onPress={edit} />
+        <ReminderRow onPress={edit} />
       </RowGroup>
       <RowGroup label="Account">
         <ListRow

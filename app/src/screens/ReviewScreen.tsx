@@ -1,11 +1,9 @@
-import { SET_SIZE } from '@certspar/core';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
-import Card from '../components/Card';
-import ListRow from '../components/ListRow';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
+import DueReviewRow from '../components/study/DueReviewRow';
 import TopBar from '../components/TopBar';
 import { useDueReviews } from '../hooks/practice/useDueReviews';
 import { useLearner } from '../hooks/useLearner';
@@ -15,7 +13,7 @@ import { counted } from '../utils/wording';
 
 export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
   const { targetCertName } = useLearner();
-  const { source, begin } = useDueReviews();
+  const { source, setSize, cardCount, begin } = useDueReviews();
   const count = source.data?.length ?? 0;
 
   const footer = count > 0 && (
@@ -23,11 +21,21 @@ export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
       <AppText variant="small" tone="faint" align="center">
         Reviews don’t count toward your weekly limit
       </AppText>
-      <Button
-        label={`Review ${counted(Math.min(count, SET_SIZE), 'question')}`}
-        icon="refresh"
-        onPress={() => navigation.navigate('Practice', begin())}
-      />
+      {setSize > 0 && (
+        <Button
+          label={`Review ${counted(setSize, 'question')}`}
+          icon="refresh"
+          onPress={() => navigation.navigate('Practice', begin())}
+        />
+      )}
+      {cardCount > 0 && (
+        <Button
+          label={`Review ${counted(cardCount, 'card')}`}
+          icon="albums"
+          kind={setSize > 0 ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('Flashcards', { deck: 'review' })}
+        />
+      )}
     </>
   );
 
@@ -42,15 +50,7 @@ export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
         header={
           count > 0 ? <AppText variant="label">{dueCount(count)} due today</AppText> : undefined
         }
-        renderItem={({ question, stage }) => (
-          <Card flush>
-            <ListRow
-              title={question.stem}
-              detail={`${stage === 0 ? 'Missed last time' : `${stage} right in a row`} · ${question.sectionName}`}
-              lines={2}
-            />
-          </Card>
-        )}
+        renderItem={(item) => <DueReviewRow item={item} />}
         empty={
           <StateMessage
             icon="checkmark-done"

@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
-import { ApiError, sendRequest } from './http';
+import type { z } from 'zod';
+import { ApiError, sendRequest, unreachable } from './http';
 import { bearerHeader, currentSession, renewSession, signedOut } from './session';
 
 /** Runs `send` with the session's header, and once more with a fresh one after a 401. */
@@ -25,4 +26,11 @@ export async function callApi<Reply = void>({ onlyAs, ...config }: Call): Promis
   return withSession((headers) =>
     sendRequest<Reply>({ ...config, headers: { ...config.headers, ...headers } }),
   );
+}
+
+/** For replies that change what the device stores. A train's Wi-Fi sign-in page also answers 200. */
+export async function callChecked<Reply>(schema: z.ZodType<Reply>, call: Call) {
+  const checked = schema.safeParse(await callApi<unknown>(call));
+  if (!checked.success) throw unreachable();
+  return checked.data;
 }

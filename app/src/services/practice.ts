@@ -19,16 +19,7 @@ import {
   type SetRequest,
   type Vote,
 } from '@certspar/core';
-import type { z } from 'zod';
-import { callApi } from './api';
-import { unreachable } from './http';
-
-/** For replies that change what the device stores. A train's Wi-Fi sign-in page also answers 200. */
-async function callChecked<Reply>(schema: z.ZodType<Reply>, call: Parameters<typeof callApi>[0]) {
-  const checked = schema.safeParse(await callApi<unknown>(call));
-  if (!checked.success) throw unreachable();
-  return checked.data;
-}
+import { callApi, callChecked } from './api';
 
 export const requestSet = (onlyAs: string, data: SetRequest) =>
   callChecked(practiceSessionSchema.or(bankStatusSchema), {

@@ -1,1 +1,4 @@
-export {};
+export * from './askAi';
+export * from './flashcards';
+export * from './suggestions';
+export * from './termSearch';

@@ -53,6 +53,8 @@ export async function createApi(context: Context): Promise<Api> {
     trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_LIMIT_MS,
+    // Fastify's own 503 has neither our error shape nor CORS headers, and the database closes last.
+    return503OnClosing: false,
     frameworkErrors: sendRefusal,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -60,6 +62,11 @@ export async function createApi(context: Context): Promise<Api> {
   api.setSerializerCompiler(replySerializer);
   api.setErrorHandler(sendRefusal);
   api.setNotFoundHandler((request, reply) => sendRefusal(notFound('address'), request, reply));
+  // A call that outlasts the start of a shutdown would hold it up with its kept-alive connection.
+  api.addHook('onResponse', (request, _, done) => {
+    if (context.closing.aborted) request.socket.end();
+    done();
+  });
 
   await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await api.register(cors, {

@@ -12,10 +12,11 @@ interface Props {
 /** Says what has yet to reach the server, and that studying goes on regardless. */
 export default function SyncNotice({ isCutOff }: Props) {
   const isOnline = useOnline();
-  const { attempts, votes } = useStudyRecord(({ outbox }) => outbox);
+  const { attempts, votes, marks } = useStudyRecord(({ outbox }) => outbox);
   const waiting = [
     attempts.length > 0 && counted(attempts.length, 'answer'),
     votes.length > 0 && counted(votes.length, 'vote'),
+    marks.length > 0 && counted(new Set(marks.map(({ termId }) => termId)).size, 'card'),
   ].filter(Boolean);
   const news =
     waiting.length > 0

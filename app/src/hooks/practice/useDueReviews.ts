@@ -1,4 +1,4 @@
-import { isDue, SET_SIZE } from '@certspar/core';
+import { isDue, SET_SIZE, type ReviewQuestion, type ReviewStep } from '@certspar/core';
 import { randomUUID } from 'expo-crypto';
 import { fetchDueReviews } from '../../services/practice';
 import { startReview } from '../../store/practice/startSet';
@@ -7,7 +7,11 @@ import { useServerData } from '../useServerData';
 import { usePackedProgress } from './usePackedProgress';
 import { useStudyRecord } from './useStudyRecord';
 
-/** Today's review items, longest overdue first: the cached ones, and those that need a connection. */
+export type DueReview = ReviewStep & { id: string } & (
+    { question: ReviewQuestion } | { question?: never; term: string }
+  );
+
+/** Today's cards and questions, longest overdue first: cached, or else needing a connection. */
 export function useDueReviews() {
   const learner = useLearner();
   const certId = learner.targetCertId;
@@ -17,24 +21,26 @@ export function useDueReviews() {
     isAwaited,
     cached: reviews.filter((item) => isDue(item, progress.today)),
   }));
-  const { cached = [], reviewsDue = 0, today, attemptCount, isAwaited } = held.data ?? {};
+  const { cached = [], cardsDue = [], today, attemptCount, isAwaited } = held.data ?? {};
+  const questionsDue = (held.data?.reviewsDue ?? 0) - cardsDue.length;
   const served = useServerData(
     ['review', certId, today, attemptCount],
     () => fetchDueReviews(certId),
     {
-      enabled: reviewsDue > cached.length,
+      enabled: questionsDue > cached.length,
     },
   );
 
   const battleOnly = (served.data?.items ?? []).filter(
     ({ question }) => question.battleOnly && !waiting.some((one) => one.questionId === question.id),
   );
-  const items = [...cached, ...battleOnly]
-    .map((item) => ({ ...item, id: item.questionId }))
-    .sort((a, b) => a.dueAt.localeCompare(b.dueAt));
-  const mayBeMore = isAwaited || (reviewsDue > 0 && !served.data);
+  const items: DueReview[] = [
+    ...[...cached, ...battleOnly].map((item) => ({ ...item, id: item.questionId })),
+    ...cardsDue.map(({ id, term, step }) => ({ ...step, id, term })),
+  ].sort((a, b) => a.dueAt.localeCompare(b.dueAt));
+  const mayBeMore = isAwaited || (questionsDue > 0 && !served.data);
   const data = held.data && (items.length > 0 || !mayBeMore) ? items : undefined;
-  const questions = items.slice(0, SET_SIZE).map(({ question }) => question);
+  const questions = items.flatMap(({ question }) => question ?? []).slice(0, SET_SIZE);
 
   return {
     source: {
@@ -44,6 +50,8 @@ export function useDueReviews() {
       error: data ? null : (held.error ?? served.error),
       reload: () => Promise.all([held.reload(), served.reload()]),
     },
+    setSize: questions.length,
+    cardCount: cardsDue.length,
     begin: () => startReview(learner, randomUUID(), questions),
   };
 }

@@ -1,13 +1,16 @@
 import {
   allowanceOf,
+  dueCards,
   isDue,
   projectOverview,
   type Allowance,
+  type DueCard,
   type StudyOverview,
 } from '@certspar/core';
 import { isUnfinished, resumableSets } from '../../store/practice/heldSets';
 import { refreshOverview } from '../../store/practice/refresh';
 import type { HeldSet } from '../../store/practice/useStudyStore';
+import { useCards } from '../study/useCards';
 import { useLearner } from '../useLearner';
 import { useServerData, type Loadable } from '../useServerData';
 import { useOfflinePack } from './useOfflinePack';
@@ -18,6 +21,8 @@ const REFRESH_MS = 60_000;
 
 export interface StudyProgress extends StudyOverview {
   allowance: Allowance;
+  /** `reviewsDue` counts these as well as the questions. */
+  cardsDue: DueCard[];
   /** The Practice set that this device would resume. */
   openSet: HeldSet | undefined;
 }
@@ -29,6 +34,7 @@ export function useStudyProgress(): Loadable<StudyProgress> {
   const today = useToday();
   const { overview, outbox, sets } = useStudyRecord((record) => record);
   const pack = useOfflinePack().data;
+  const cardsDue = dueCards(useCards(), today);
   const isSettled = outbox.attempts.length === 0;
   // An outbox that has emptied shows that the server is back, so it asks again and clears any error.
   const source = useServerData(
@@ -41,6 +47,7 @@ export function useStudyProgress(): Loadable<StudyProgress> {
   const projected = projectOverview(overview, outbox, today);
   const isCurrent = overview.today === today && isSettled;
   const dueOnDevice = pack?.reviews.filter((item) => isDue(item, today)).length;
+  const questionsDue = isCurrent ? overview.reviewsDue : (dueOnDevice ?? overview.reviewsDue);
   const open = resumableSets(sets, certId);
   const isFinishedHere =
     !isCurrent &&
@@ -48,7 +55,8 @@ export function useStudyProgress(): Loadable<StudyProgress> {
 
   const data: StudyProgress = {
     ...projected,
-    reviewsDue: isCurrent ? overview.reviewsDue : (dueOnDevice ?? overview.reviewsDue),
+    reviewsDue: questionsDue + cardsDue.length,
+    cardsDue,
     allowance: allowanceOf(learner.plan, projected.usage, today),
     openSet: open.find(({ sectionId }) => sectionId === null),
     openSectionId:

@@ -2,6 +2,7 @@ import type { MarkedAttempt } from '@certspar/core';
 import { onlineManager } from '@tanstack/react-query';
 import { hasErrorCode } from '../../services/http';
 import { postAttempts, putVote } from '../../services/practice';
+import { sendCardMarks } from '../study/cards';
 import { followServerClock } from './studyClock';
 import {
   changeRecord,
@@ -55,7 +56,7 @@ async function sendVote(userId: string, vote: CastVote): Promise<void> {
 async function drain(student: Student): Promise<void> {
   const postponed = new Set<string>();
   for (;;) {
-    const { attempts, sessions, votes } = recordOf(student.id).outbox;
+    const { attempts, sessions, votes, marks } = recordOf(student.id).outbox;
     const batch = attempts.filter(({ id }) => !postponed.has(id)).slice(0, BATCH_SIZE);
     // The server takes a vote only after the answer.
     const vote = votes.find((cast) => !attempts.some((one) => one.questionId === cast.questionId));
@@ -63,6 +64,8 @@ async function drain(student: Student): Promise<void> {
       for (const id of await sendBatch(student, batch)) postponed.add(id);
     } else if (vote) {
       await sendVote(student.id, vote);
+    } else if (marks.length > 0) {
+      await sendCardMarks(student.id, marks.slice(0, BATCH_SIZE));
     } else {
       return;
     }

@@ -1,5 +1,7 @@
 import type {
   AttemptMode,
+  CardMark,
+  Flashcard,
   MarkedAttempt,
   ReviewQuestion,
   SetAnswer,
@@ -41,10 +43,17 @@ export interface CastVote extends Vote {
 
 export interface StudyRecord {
   /** What the server has yet to acknowledge, oldest first. */
-  outbox: { attempts: MarkedAttempt[]; sessions: UnsentSet[]; votes: CastVote[] };
+  outbox: {
+    attempts: MarkedAttempt[];
+    sessions: UnsentSet[];
+    votes: CastVote[];
+    marks: CardMark[];
+  };
   /** These two are newest first. */
   sets: HeldSet[];
   votes: CastVote[];
+  /** Every marked flashcard, with the outbox's marks counted. */
+  cards: Flashcard[];
   /** The server's last word. It counts nothing that is still in the outbox. */
   overview: StudyOverview | null;
 }
@@ -57,9 +66,10 @@ interface StudyState {
 }
 
 const NO_RECORD: StudyRecord = {
-  outbox: { attempts: [], sessions: [], votes: [] },
+  outbox: { attempts: [], sessions: [], votes: [], marks: [] },
   sets: [],
   votes: [],
+  cards: [],
   overview: null,
 };
 

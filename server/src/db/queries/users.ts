@@ -15,6 +15,10 @@ export function insertUser(db: Db, user: NewUser): Promise<Learner> {
     .executeTakeFirstOrThrow();
 }
 
+export function findUser(db: Db, id: string): Promise<Learner | undefined> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export function updateUser(db: Db, id: string, change: Updateable<AccountTables['users']>) {
   return db.updateTable('users').set(change).where('id', '=', id).returningAll().executeTakeFirst();
 }

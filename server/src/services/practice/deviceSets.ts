@@ -2,6 +2,7 @@ import { deviceSetSchema, SET_SIZE } from '@certspar/core';
 import type { Db } from '../../db/connection';
 import type { AttemptRow, KnownSet } from '../../db/queries/attempts';
 import { finishSets, saveSets, type SetRow } from '../../db/queries/practiceSessions';
+import { queueDiagnosis } from '../study/diagnosis';
 import { placeInTime, type Arrival } from './marking';
 
 /** Saves the sets that came with a batch. A malformed one is dropped, and its answers still count. */
@@ -42,4 +43,8 @@ export async function finishAnsweredSets(
   await saveSets(db, userId, implied);
   const finishedIds = [...completed, ...implied].map(({ id }) => id);
   await finishSets(db, userId, finishedIds, now);
+  const closing = rows.filter(({ sessionId }) => sessionId && finishedIds.includes(sessionId));
+  for (const certId of new Set(closing.map((row) => row.certId))) {
+    await queueDiagnosis(db, { userId, certId });
+  }
 }

@@ -1,0 +1,27 @@
+import AppText from '../AppText';
+import Button from '../Button';
+import Row from '../Row';
+
+interface Props {
+  onMark(known: boolean): void;
+}
+
+export default function CardButtons({ onMark }: Props) {
+  return (
+    <>
+      <AppText variant="small" tone="faint" align="center">
+        Swipe right if you know it, left if you don’t
+      </AppText>
+      <Row gap="md" align="stretch">
+        <Button
+          label="Unknown"
+          kind="secondary"
+          icon="refresh"
+          flex={1}
+          onPress={() => onMark(false)}
+        />
+        <Button label="Known" icon="checkmark" flex={1} onPress={() => onMark(true)} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { DueReview } from '../../hooks/practice/useDueReviews';
+import Card from '../Card';
+import ListRow from '../ListRow';
+
+interface Props {
+  item: DueReview;
+}
+
+export default function DueReviewRow({ item }: Props) {
+  const record = item.stage === 0 ? 'Missed last time' : `${item.stage} right in a row`;
+  return (
+    <Card flush>
+      <ListRow
+        title={item.question ? item.question.stem : item.term}
+        detail={`${record} · ${item.question?.sectionName ?? 'Flashcard'}`}
+        lines={2}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { useReminders } from '../../hooks/study/useReminders';
+import { useLearner } from '../../hooks/useLearner';
+import ListRow from '../ListRow';
+import RowGroup from '../RowGroup';
+
+export default function ReminderNudge() {
+  const { reminderTime } = useLearner();
+  const reminders = useReminders();
+  if (reminders.state !== 'off') return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="notifications"
+        title="Turn on reminders"
+        detail={`Get each day’s question at ${reminderTime}`}
+        onPress={reminders.turnOn}
+      />
+    </RowGroup>
+  );
+}
