@@ -2,6 +2,8 @@ export * from './account/schemas';
 export * from './battle';
 export * from './catalog';
 export * from './common/dates';
+export * from './common/numbers';
+export * from './common/paging';
 export * from './common/random';
 export * from './common/schemas';
 export * from './common/text';

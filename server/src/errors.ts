@@ -14,6 +14,12 @@ export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to c
 export const forbidden = (message: string) => new Refusal(403, 'forbidden', message);
 export const notFound = (thing: string) =>
   new Refusal(404, 'not_found', `That ${thing} was not found.`);
+/** What the caller may not see is refused just as what does not exist. */
+export function found<Item>(item: Item | null | undefined, thing: string): Item {
+  if (item === null || item === undefined) throw notFound(thing);
+  return item;
+}
+
 export const rateLimited = (message = 'That was too fast. Wait a moment and try again.') =>
   new Refusal(429, 'rate_limited', message);
 

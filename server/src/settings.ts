@@ -1,20 +1,17 @@
 import { identityProviderSchema } from '@certspar/core';
 import { z } from 'zod';
 import { generationSettingsSchema } from './ai/settings';
+import { parseJson } from './common/parseJson';
 import { SetupError } from './errors';
 
 const count = z.coerce.number().int().positive();
 
 const commaList = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 
-const json = z.string().transform((text, check): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    check.addIssue('must be JSON');
-    return z.NEVER;
-  }
-});
+const json = z
+  .string()
+  .transform(parseJson)
+  .refine((value) => value !== undefined, 'must be JSON');
 
 export const databaseUrlSchema = z
   .string()

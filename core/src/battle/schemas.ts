@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { personSchema } from '../account/schemas';
 import { certIdSchema } from '../catalog/schemas';
-import { idSchema, instantSchema, pageOf } from '../common/schemas';
+import { pageOf } from '../common/paging';
+import { idSchema, instantSchema } from '../common/schemas';
 import { choiceIndexSchema, questionSchema } from '../questions/schemas';
 
 /** The first player's value, then the second's. */
@@ -102,5 +103,4 @@ export const battleResultSchema = battleSummarySchema.extend({
 });
 export type BattleResult = z.infer<typeof battleResultSchema>;
 
-export const battlePageQuerySchema = z.object({ cursor: idSchema.optional() });
 export const battlePageSchema = pageOf(battleSummarySchema);

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { boundedText, searchTextSchema } from '../common/schemas';
-import { cleanText, foldForSearch } from '../common/text';
+import { asOneLine, foldForSearch } from '../common/text';
 import { certIdSchema, certificationSchema } from './schemas';
 
 /** Every text in the catalog is one line: a wrapped cell's break or a pasted gap reads as a space. */
-export const asOneLine = (text: string) => cleanText(text).replace(/\s+/g, ' ');
-
 const line = (max: number) => boundedText(1, max).overwrite(asOneLine);
 
 const PERCENTAGE = 'Use a percentage as a plain number, above 0 and up to 100, or leave it empty.';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, pageOf, searchTextSchema } from '../common/schemas';
+import { pageOf } from '../common/paging';
+import { idSchema, searchTextSchema } from '../common/schemas';
 
 export const certIdSchema = z
   .string()

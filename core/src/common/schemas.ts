@@ -23,16 +23,6 @@ export function boundedText(min: number, max: number) {
 
 export const searchTextSchema = boundedText(0, 100);
 
-/** One page of a list. Send `nextCursor` back as `cursor` for the next; it is null on the last. */
-export function pageOf<Item extends z.ZodType>(item: Item) {
-  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
-}
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
 export const errorReplySchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });

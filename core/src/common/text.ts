@@ -3,6 +3,8 @@ export function cleanText(text: string): string {
   return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
+export const asOneLine = (text: string) => cleanText(text).replace(/\s+/g, ' ');
+
 /** Counts code points, so that an emoji costs the same on the phone and on the server. */
 export function countCharacters(text: string): number {
   return [...cleanText(text)].length;

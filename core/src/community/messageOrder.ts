@@ -1,4 +1,4 @@
-import type { Page } from '../common/schemas';
+import type { Page } from '../common/paging';
 
 /**
  * A conversation's pages, newest first, after a message has arrived live. Null when others may lie

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { personSchema } from '../account/schemas';
 import { idSchema, instantSchema } from '../common/schemas';
 
-export const blockQuerySchema = z.object({ cursor: idSchema.optional() });
-
 const reportReasonSchema = z.enum(['spam', 'abuse', 'exam_leak', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 

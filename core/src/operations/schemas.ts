@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { emailSchema, userSchema } from '../account/schemas';
 import { certIdSchema } from '../catalog/schemas';
-import { instantSchema, pageOf } from '../common/schemas';
-import { placeAndIdCursor } from '../practice/studySchemas';
+import { pageOf, placeAndIdCursor } from '../common/paging';
+import { instantSchema } from '../common/schemas';
 import { questionSchema } from '../questions/schemas';
 import { voteReasonSchema } from '../votes/schemas';
 

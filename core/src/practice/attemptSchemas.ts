@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageOf } from '../common/schemas';
+import { pageOf, placeAndIdCursor } from '../common/paging';
+import { idSchema, instantSchema } from '../common/schemas';
 import { choiceIndexSchema } from '../questions/schemas';
 import { deviceSetSchema, utcOffsetSchema } from './setSchemas';
-import { certScopeSchema, placeAndIdCursor, studyOverviewSchema } from './studySchemas';
+import { certScopeSchema, studyOverviewSchema } from './studySchemas';
 
 const MOST_IN_A_BATCH = 1_000;
 

@@ -1,4 +1,5 @@
 import { sectionShares } from '../catalog/weights';
+import { sumOf } from '../common/numbers';
 import { shuffled, type Random } from '../common/random';
 
 interface Draw<Item> {
@@ -30,7 +31,7 @@ function takeOne<Item>({ piles }: Source<Item>, random: Random): Item[] {
 function spread<Item>(sources: Source<Item>[], count: number, random: Random): Item[] {
   const stocked = sources.filter(({ piles }) => piles.some(({ length }) => length > 0));
   if (count === 0 || stocked.length === 0) return [];
-  const step = stocked.reduce((sum, { share }) => sum + share, 0) / count;
+  const step = sumOf(stocked, ({ share }) => share) / count;
   const taken: Item[] = [];
   let next = random() * step;
   for (const source of stocked) {

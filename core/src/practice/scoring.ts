@@ -1,3 +1,4 @@
+import { sumOf } from '../common/numbers';
 import type { Question } from '../questions/schemas';
 import { accuracyOf } from './diagnosis';
 import type { SetAnswer } from './setSchemas';
@@ -25,7 +26,7 @@ export function scoreSet(set: { questions: readonly Question[]; answers: readonl
       ...tally(answers.filter(({ question }) => question.sectionId === id)),
     }))
     .sort((a, b) => accuracyOf(b) - accuracyOf(a));
-  return { ...tally(answers), ms: answers.reduce((sum, { ms }) => sum + ms, 0), answers, sections };
+  return { ...tally(answers), ms: sumOf(answers, ({ ms }) => ms), answers, sections };
 }
 
 export type SetScore = ReturnType<typeof scoreSet>;

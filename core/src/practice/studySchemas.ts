@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { userSchema } from '../account/schemas';
 import { certIdSchema, sectionSchema } from '../catalog/schemas';
-import { idSchema, instantSchema, localDateSchema, pageOf } from '../common/schemas';
+import { pageOf, placeAndIdCursor } from '../common/paging';
+import { idSchema, instantSchema, localDateSchema } from '../common/schemas';
 import { bankStatusSchema, choiceIndexSchema, questionSchema } from '../questions/schemas';
 import { voteValueSchema } from '../votes/schemas';
 
@@ -10,16 +11,6 @@ export const OFFLINE_PACK = { questions: 50, daysAhead: 3, mostHeldIds: 200 } as
 
 /** Due items are counted, listed and cached this many at a time. */
 export const REVIEW_PAGE_SIZE = 100;
-
-/** A cursor made of a row's place in its list and its id. */
-export function placeAndIdCursor(place: z.ZodType<string, string>) {
-  return z
-    .string()
-    .max(100)
-    .transform((cursor): unknown => cursor.split('_'))
-    .pipe(z.tuple([place, idSchema], 'This is not a cursor of this list.'))
-    .optional();
-}
 
 const weeklyUsageSchema = z.object({
   isoWeek: z.string(),

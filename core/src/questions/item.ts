@@ -1,4 +1,5 @@
 import { shuffled, type Random } from '../common/random';
+import { asOneLine } from '../common/text';
 import { CHOICE_COUNT, type Question } from './schemas';
 
 /** A question's own text, before it belongs to a bank. "Key" means its correct choice. */
@@ -9,15 +10,13 @@ export type KeyedChoices = Pick<Item, 'choices' | 'correctIndex'>;
 export const keyOf = ({ choices, correctIndex }: KeyedChoices) => choices[correctIndex] ?? '';
 
 /** Case and punctuation are left alone: `-r` and `-R` are different answers. */
-export const tidyText = (text: string) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
-
 export function tidyItem(item: Item): Item {
   return {
-    stem: tidyText(item.stem),
-    choices: item.choices.map(tidyText),
+    stem: asOneLine(item.stem),
+    choices: item.choices.map(asOneLine),
     correctIndex: item.correctIndex,
-    explanation: tidyText(item.explanation),
-    whyWrong: item.whyWrong.map((reason) => reason && tidyText(reason)),
+    explanation: asOneLine(item.explanation),
+    whyWrong: item.whyWrong.map((reason) => reason && asOneLine(reason)),
   };
 }
 

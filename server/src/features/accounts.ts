@@ -1,9 +1,9 @@
-import { pruneCredentialsJob } from '../jobs/pruneCredentials';
 import { authRoutes } from '../routes/auth';
 import { profileRoutes } from '../routes/profile';
+import { pruneCredentials } from '../services/accounts/sessions';
 import type { Feature } from './feature';
 
 export const accounts: Feature = {
   routes: [authRoutes, profileRoutes],
-  jobs: [pruneCredentialsJob],
+  jobs: [{ name: 'prune_credentials', schedule: 'hourly', run: pruneCredentials }],
 };

@@ -1,10 +1,10 @@
-import { pruneBattleLeftoversJob } from '../jobs/pruneBattleLeftovers';
 import { addBattleEvents } from '../realtime/battleEvents';
 import { battleRoutes } from '../routes/battles';
+import { pruneBattleLeftovers } from '../services/battles/leftovers';
 import type { Feature } from './feature';
 
 export const battles: Feature = {
   routes: [battleRoutes],
-  jobs: [pruneBattleLeftoversJob],
+  jobs: [{ name: 'prune_battle_leftovers', schedule: 'hourly', run: pruneBattleLeftovers }],
   realtime: addBattleEvents,
 };

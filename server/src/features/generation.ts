@@ -1,11 +1,11 @@
-import { forgetBankStartsJob } from '../jobs/forgetBankStarts';
 import { bankRoutes } from '../routes/banks';
 import { operatorGenerationRoutes } from '../routes/operatorGeneration';
+import { forgetOldVisitors } from '../services/banks/visitors';
 import { startGenerationWorker } from '../services/generation/worker';
 import type { Feature } from './feature';
 
 export const generation: Feature = {
   routes: [bankRoutes, operatorGenerationRoutes],
-  jobs: [forgetBankStartsJob],
+  jobs: [{ name: 'forget_bank_starts', schedule: 'hourly', run: forgetOldVisitors }],
   background: startGenerationWorker,
 };

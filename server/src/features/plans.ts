@@ -1,5 +1,8 @@
-import { checkSubscriptionsJob } from '../jobs/checkSubscriptions';
 import { membershipRoutes } from '../routes/membership';
+import { checkDueSubscriptions } from '../services/plans/subscriptions';
 import type { Feature } from './feature';
 
-export const plans: Feature = { routes: [membershipRoutes], jobs: [checkSubscriptionsJob] };
+export const plans: Feature = {
+  routes: [membershipRoutes],
+  jobs: [{ name: 'check_subscriptions', schedule: 'minutely', run: checkDueSubscriptions }],
+};

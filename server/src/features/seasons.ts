@@ -1,5 +1,8 @@
-import { rollSeasonsJob } from '../jobs/rollSeasons';
 import { rankingRoutes } from '../routes/rankings';
+import { rollSeasons } from '../services/seasons/rollover';
 import type { Feature } from './feature';
 
-export const seasons: Feature = { routes: [rankingRoutes], jobs: [rollSeasonsJob] };
+export const seasons: Feature = {
+  routes: [rankingRoutes],
+  jobs: [{ name: 'roll_seasons', schedule: 'weekly', run: rollSeasons }],
+};

@@ -1,9 +1,9 @@
-import { removeVotedOutJob } from '../jobs/removeVotedOut';
 import { operatorQuestionRoutes } from '../routes/operatorQuestions';
 import { voteRoutes } from '../routes/votes';
+import { removeVotedOutQuestions } from '../services/votes/removal';
 import type { Feature } from './feature';
 
 export const votes: Feature = {
   routes: [voteRoutes, operatorQuestionRoutes],
-  jobs: [removeVotedOutJob],
+  jobs: [{ name: 'remove_voted_out', schedule: 'weekly', run: removeVotedOutQuestions }],
 };

@@ -7,6 +7,7 @@ import {
   queueJoinSchema,
 } from '@certspar/core';
 import type { z } from 'zod';
+import { oncePer } from '../common/oncePer';
 import type { Context } from '../context';
 import { openArena } from '../services/battles/arena';
 import {
@@ -29,13 +30,7 @@ const PER_MINUTE = { answers: 120, guesses: 20, others: 60 };
 export async function addBattleEvents(hub: SocketHub, context: Context) {
   const arena = await openArena(context);
   const { venue, hall, waitingRoom } = arena;
-  const players = new WeakMap<LearnerSocket, SocketPlayer>();
-
-  function playerOn(socket: LearnerSocket): SocketPlayer {
-    const player = players.get(socket) ?? new SocketPlayer(socket);
-    players.set(socket, player);
-    return player;
-  }
+  const playerOn = oncePer((socket: LearnerSocket) => new SocketPlayer(socket));
 
   function on<Payload>(
     event: string,

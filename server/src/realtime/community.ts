@@ -1,5 +1,6 @@
 import { newMessageSchema } from '@certspar/core';
 import pLimit from 'p-limit';
+import { repeatUntilClosing } from '../common/upkeep';
 import type { Context } from '../context';
 import { MESSAGES_CHANGED, POST_GONE } from '../services/community/channels';
 import { followMessages, sendMessage } from '../services/community/messages';
@@ -10,7 +11,7 @@ const SWEEP_MS = 2_000;
 
 /** Takes messages from this instance's sockets, and tells them of changes made on any instance. */
 export async function serveCommunity(hub: SocketHub, context: Context) {
-  const { db, bus, log, closing } = context;
+  const { db, bus, closing } = context;
 
   hub.on('message:send', {
     schema: newMessageSchema,
@@ -25,23 +26,23 @@ export async function serveCommunity(hub: SocketHub, context: Context) {
   }
 
   const nextChanges = await followMessages(db, () => hub.connectedUserIds());
-  const inTurn = pLimit(1);
+  const oneAtATime = pLimit(1);
 
   async function relay() {
     // A pass that has yet to start will find this change too.
-    if (inTurn.pendingCount > 0 || closing.aborted) return;
-    await inTurn(async () => {
+    if (oneAtATime.pendingCount > 0 || closing.aborted) return;
+    await oneAtATime(async () => {
       for (const { readerIds, ...message } of await nextChanges()) {
         emitTo(readerIds, message.deleted ? 'message:deleted' : 'message:new', message);
       }
-    }).catch((error: unknown) => log.warn({ err: error }, 'messages not relayed yet'));
+    });
   }
 
   await bus.subscribe(MESSAGES_CHANGED, relay);
   await bus.subscribe(POST_GONE, (post) => emitTo(hub.connectedUserIds(), 'post:gone', post));
-  const sweeper = setInterval(relay, SWEEP_MS).unref();
+  const sweeping = repeatUntilClosing(context, SWEEP_MS, relay);
 
   return async function stop() {
-    await inTurn(() => clearInterval(sweeper));
+    await oneAtATime(() => sweeping);
   };
 }

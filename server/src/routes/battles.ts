@@ -1,5 +1,5 @@
 import {
-  battlePageQuerySchema,
+  afterIdQuerySchema,
   battlePageSchema,
   battleResultSchema,
   challengeRefSchema,
@@ -21,7 +21,7 @@ export const battleRoutes: Routes = (api, context) => {
       config,
       schema: {
         summary: "The learner's ended battles, newest first",
-        querystring: battlePageQuerySchema,
+        querystring: afterIdQuerySchema,
         response: { 200: battlePageSchema },
       },
     },

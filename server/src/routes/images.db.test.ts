@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { flatImage, publish, sidewaysPhoto, statusesOf, times } from '../../test/community';
 import { suiteServer } from '../../test/testServer';
-import { pruneUploadsJob } from '../jobs/pruneUploads';
+import { pruneUploads } from '../services/community/images';
 import { UPLOAD_LIMIT_BYTES } from '../services/community/reencode';
 
 const server = suiteServer();
@@ -99,10 +99,10 @@ it("gives an upload to one post of its owner's, and prunes one that gets none", 
   expect(await statusesOf(attach(other), owner.get(`/v1/images/${unused}`))).toEqual([404, 404]);
   expect((await statusesOf(attach(owner), attach(owner))).sort()).toEqual([201, 404]);
 
-  await pruneUploadsJob.run(server.context);
+  await pruneUploads(server.context);
   expect(await storedBy(owner)).toHaveLength(2);
   await server.db.updateTable('images').set('createdAt', new Date(0)).execute();
-  await pruneUploadsJob.run(server.context);
+  await pruneUploads(server.context);
   expect(await storedBy(owner)).toMatchObject([{ id: used }]);
 });
 

@@ -1,5 +1,5 @@
 import {
-  blockQuerySchema,
+  afterIdQuerySchema,
   idParamsSchema as params,
   newReportSchema,
   pageOf,
@@ -43,7 +43,7 @@ export const safetyRoutes: Routes = (api, context) => {
       config: { access: 'learner' },
       schema: {
         summary: 'The people whom you have blocked',
-        querystring: blockQuerySchema,
+        querystring: afterIdQuerySchema,
         response: { 200: pageOf(personSchema) },
       },
     },

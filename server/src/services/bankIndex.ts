@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { oncePer } from '../common/oncePer';
 import type { DataContext } from '../context';
 import type { Db } from '../db/connection';
 import { findBankVersion, listBankEntries } from '../db/queries/questions';
@@ -13,18 +14,10 @@ interface Remembered {
 
 const MOST_ENTRIES = 250_000;
 
-const caches = new WeakMap<Db, LRUCache<string, Remembered>>();
-
-function cacheOf(db: Db): LRUCache<string, Remembered> {
-  const cache =
-    caches.get(db) ??
-    new LRUCache<string, Remembered>({
-      maxSize: MOST_ENTRIES,
-      sizeCalculation: ({ entries }) => entries.length + 1,
-    });
-  caches.set(db, cache);
-  return cache;
-}
+const cacheOf = oncePer<Db, LRUCache<string, Remembered>>(
+  () =>
+    new LRUCache({ maxSize: MOST_ENTRIES, sizeCalculation: ({ entries }) => entries.length + 1 }),
+);
 
 /**
  * A certification's active questions. The same array comes back until the bank changes, so a draw

@@ -2,9 +2,9 @@ import { hasLapsed, idSchema } from '@certspar/core';
 import type { VerifiedPurchase } from '@certspar/server/billing/verifier';
 import type { DataContext } from '@certspar/server/context';
 import type { Db } from '@certspar/server/db/connection';
-import { takeTurn } from '@certspar/server/db/queries/locks';
+import { inTurn } from '@certspar/server/db/queries/locks';
 import type { Learner } from '@certspar/server/db/tables/accounts';
-import { notFound } from '@certspar/server/errors';
+import { found } from '@certspar/server/errors';
 import {
   findContract,
   findOrder,
@@ -25,8 +25,7 @@ function changeContract<Result>(
   userId: string,
   change: (transaction: Db, held: Contract | undefined) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, `store ${userId}`);
+  return inTurn(db, `store ${userId}`, async (transaction) => {
     return change(transaction, await findContract(transaction, userId));
   });
 }
@@ -74,9 +73,7 @@ export async function placeOrder(context: DataContext, learner: Learner, wish: W
 }
 
 async function requireOrder(db: Db, id: string): Promise<Order> {
-  const order = await findOrder(db, id);
-  if (!order) throw notFound('order');
-  return order;
+  return found(await findOrder(db, id), 'order');
 }
 
 export async function billFor({ db, clock }: DataContext, orderId: string) {

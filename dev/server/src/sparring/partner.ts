@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { logFailure, repeatUntilClosing } from '@certspar/server/common/upkeep';
 import type { Context } from '@certspar/server/context';
 import { bookNextPlayer, endBooking, prepareBookings } from './bookings';
 import { spar } from './bout';
@@ -12,27 +12,24 @@ export function startSparringPartner(context: Context, url: string) {
   const stopping = new AbortController();
   const { signal } = stopping;
   setMaxListeners(0, signal);
-  const report = (error: unknown) => signal.aborted || log.warn({ err: error }, 'sparring failed');
+  const lifetime = { log, closing: signal };
 
   async function sendBots() {
     for (;;) {
       const booking = await bookNextPlayer(db);
       if (!booking) return;
-      spar(context, url, booking, signal)
-        // A bot that was stopped may still have a seat, so its booking is left to lapse.
-        .finally(() => signal.aborted || endBooking(db, booking))
-        .catch(report);
+      // A bot that was stopped may still have a seat, so its booking is left to lapse.
+      const release = () => signal.aborted || endBooking(db, booking);
+      void logFailure(lifetime, spar(context, url, booking, signal).finally(release));
     }
   }
 
   async function watch() {
     await prepareBookings(db);
-    while (await sleep(LOOK_EVERY_MS, true, { signal }).catch(() => false)) {
-      await sendBots().catch(report);
-    }
+    await repeatUntilClosing(lifetime, LOOK_EVERY_MS, sendBots);
   }
 
-  const watching = watch().catch(report);
+  const watching = logFailure(lifetime, watch());
   return {
     async stop() {
       stopping.abort();

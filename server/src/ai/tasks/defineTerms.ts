@@ -1,4 +1,4 @@
-import { tidyText, type GlossaryEntry } from '@certspar/core';
+import { asOneLine, type GlossaryEntry } from '@certspar/core';
 import { z } from 'zod';
 import { describeExam, type DefineBrief } from '../briefs';
 import { definePrompt } from '../prompts';
@@ -7,7 +7,7 @@ import { askForList, type TaskResult, type TaskSetting } from './askForList';
 
 export const TERMS_PER_CALL = 25;
 
-const textSchema = z.string().overwrite(tidyText).catch('');
+const textSchema = z.string().overwrite(asOneLine).catch('');
 const contentSchema = z.object({ term: textSchema, definition: textSchema });
 
 export async function defineTerms(

@@ -1,14 +1,8 @@
+import { parseJson } from '../../common/parseJson';
+
 const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"|[{}]/g;
 /** Far more than is ever asked for, and few enough to store in one statement. */
 const MOST_OBJECTS = 2_000;
-
-function parseObject(json: string): object {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return {};
-  }
-}
 
 /**
  * Every whole JSON object in a reply that has the given field. What surrounds them does not matter:
@@ -21,8 +15,8 @@ export function findObjects(reply: string, field: string): object[] {
   for (const { 0: token, index } of text.matchAll(STRING_OR_BRACE)) {
     if (token === '{') starts.push(index);
     if (token !== '}' || starts.length === 0) continue;
-    const object = parseObject(text.slice(starts.pop(), index + 1));
-    if (field in object) found.push(object);
+    const object = parseJson(text.slice(starts.pop(), index + 1));
+    if (object instanceof Object && field in object) found.push(object);
   }
   return found.slice(0, MOST_OBJECTS);
 }

@@ -1,6 +1,6 @@
 import {
   boundedText,
-  tidyText,
+  asOneLine,
   weakestSection,
   type SectionScore,
   type Suggestion,
@@ -16,7 +16,7 @@ const writtenAdviceSchema = z.object({
 });
 
 const usableAdviceSchema = writtenAdviceSchema.extend({
-  text: boundedText(10, 240).overwrite(tidyText),
+  text: boundedText(10, 240).overwrite(asOneLine),
 });
 
 /** The same actions in the model's words. One that it words badly, or not at all, keeps its own. */

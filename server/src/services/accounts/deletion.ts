@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import { deleteUser, lockUser } from '../../db/queries/users';
 import { eraseCommunityData } from '../community/erasure';
 import { askStore } from '../plans/askStore';
@@ -11,9 +11,8 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   // Billing stops first, so that nobody goes on paying for an account that is gone.
   if (context.billingVerifier) await askStore(context, (store) => store.cancel(userId));
 
-  await context.db.transaction().execute(async (transaction) => {
-    // Two people who leave together would each hold rows that the other's cascades need.
-    await takeTurn(transaction, 'account deletion');
+  // Two people who leave together would each hold rows that the other's cascades need.
+  await inTurn(context.db, 'account deletion', async (transaction) => {
     // The lock keeps new rows from naming the account while it is being erased.
     const learner = await lockUser(transaction, userId);
     if (!learner) return;

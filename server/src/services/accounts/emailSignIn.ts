@@ -1,8 +1,8 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE, type CodeSignIn, type SignedIn } from '@certspar/core';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import {
   countUnusedCodes,
   deleteCode,
@@ -12,15 +12,12 @@ import {
 } from '../../db/queries/signInCodes';
 import { rateLimited, Refusal } from '../../errors';
 import { signInLetter } from '../../mail/signInLetter';
+import { keyedHash } from '../keyedHash';
 import { enrol } from './profile';
 import { openSession } from './sessions';
 
 const CODES_AN_HOUR = 5;
 const CODES_A_DAY = 15;
-
-// A plain hash of six digits is undone in a moment, so these are keyed.
-const keyedHash = ({ settings }: Context, text: string) =>
-  createHmac('sha256', settings.AUTH_SECRET).update(text).digest();
 
 /** Works the same for new and known addresses, so that nobody learns who has an account. */
 export async function sendSignInCode(context: Context, email: string): Promise<void> {
@@ -28,8 +25,8 @@ export async function sendSignInCode(context: Context, email: string): Promise<v
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   const emailHash = keyedHash(context, email);
 
-  const codeId = await context.db.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, `code ${emailHash.toString('hex')}`);
+  const turn = `code ${emailHash.toString('hex')}`;
+  const codeId = await inTurn(context.db, turn, async (transaction) => {
     const sent = await countUnusedCodes(transaction, emailHash);
     if (sent.hour >= CODES_AN_HOUR || sent.day >= CODES_A_DAY) {
       throw rateLimited('Too many codes were sent to this address. Try again later.');

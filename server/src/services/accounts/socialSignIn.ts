@@ -1,6 +1,6 @@
 import { emailSchema, type SignedIn, type SocialSignIn } from '@certspar/core';
 import type { Context } from '../../context';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import { findUserByIdentity, insertIdentity } from '../../db/queries/users';
 import { notFound } from '../../errors';
 import { verifyIdToken } from './idTokens';
@@ -16,8 +16,8 @@ export async function signInWithProvider(context: Context, sent: SocialSignIn): 
   const isVerified = String(claims.email_verified) === 'true';
   const email = (isVerified && emailSchema.safeParse(claims.email).data) || null;
 
-  const learner = await context.db.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, `identity ${identity.issuer} ${identity.subject}`);
+  const turn = `identity ${identity.issuer} ${identity.subject}`;
+  const learner = await inTurn(context.db, turn, async (transaction) => {
     const known = await findUserByIdentity(transaction, identity);
     if (known) return known;
     const enrolled = await enrol(transaction, email, claims.given_name);

@@ -1,5 +1,6 @@
 import { FIRST_BATCH, type BankStatus } from '@certspar/core';
 import { LRUCache } from 'lru-cache';
+import { oncePer } from '../../common/oncePer';
 import type { Context, DataContext } from '../../context';
 import type { Db } from '../../db/connection';
 import { listActiveBanks } from '../../db/queries/banks';
@@ -63,12 +64,13 @@ export function requestTerms(context: Context, certId: string, visitor: Visitor)
   });
 }
 
-const recentOrders = new WeakMap<Db, LRUCache<string, number>>();
+const recentOrdersIn = oncePer<Db, LRUCache<string, number>>(
+  () => new LRUCache({ max: 1_000, ttl: REORDER_AFTER_MS }),
+);
 
 /** Remembers the order, and says whether this instance has just placed one as large. */
 function wasJustOrdered(db: Db, certId: string, target: number): boolean {
-  const recent = recentOrders.get(db) ?? new LRUCache({ max: 1_000, ttl: REORDER_AFTER_MS });
-  recentOrders.set(db, recent);
+  const recent = recentOrdersIn(db);
   if ((recent.get(certId) ?? 0) >= target) return true;
   recent.set(certId, target);
   return false;

@@ -1,4 +1,4 @@
-import type { FillProgress, GenerationReport } from '@certspar/core';
+import { sumOf, type FillProgress, type GenerationReport } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
 import {
@@ -37,9 +37,7 @@ export async function reportGeneration(db: Db, certId?: string): Promise<Generat
     countRejections(db, certId),
     sumUsage(db, budgetDay(), certId),
   ]);
-  const rejected = rejections
-    .filter(({ kind }) => kind === 'questions')
-    .reduce((total, { count }) => total + count, 0);
+  const rejected = sumOf(rejections, ({ kind, count }) => (kind === 'questions' ? count : 0));
   const checked = stages.published + stages.held + rejected;
   const share = checked > 0 ? stages.published / checked : null;
   return { coverage, ...stages, rejected, yield: share, rejections, usage };

@@ -2,7 +2,7 @@ import type { BankStatus, FillKind, FillState } from '@certspar/core';
 import type { Db } from '../../db/connection';
 import { findStanding } from '../../db/queries/fills';
 import type { FillKey, Wait } from '../../db/tables/generation';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 
 type Standing = NonNullable<Awaited<ReturnType<typeof findStanding>>>;
 
@@ -30,9 +30,7 @@ export function describeFill(
 }
 
 export async function requireStanding(db: Db, key: FillKey, wait?: Wait) {
-  const standing = await findStanding(db, key, wait);
-  if (!standing) throw notFound('certification');
-  return standing;
+  return found(await findStanding(db, key, wait), 'certification');
 }
 
 /** Starts nothing, so it can be polled. */

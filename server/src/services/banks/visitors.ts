@@ -1,8 +1,8 @@
-import { createHmac } from 'node:crypto';
 import type { Context, DataContext } from '../../context';
 import { forgetOldBankStarts, recordBankStart } from '../../db/queries/fills';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import { rateLimited } from '../../errors';
+import { keyedHash } from '../keyedHash';
 
 export interface Visitor {
   /** Null for a guest, who is known only by address. */
@@ -15,16 +15,15 @@ const LEARNER_FACTOR = 5;
 
 /** Limits how many new certifications one visitor can set the model writing for. */
 export async function admitBankStart(context: Context, certId: string, visitor: Visitor) {
-  const { AUTH_SECRET, GUEST_BANKS_PER_HOUR, RATE_LIMIT_FACTOR } = context.settings;
+  const { GUEST_BANKS_PER_HOUR, RATE_LIMIT_FACTOR } = context.settings;
   const name = `bank starts of ${visitor.learner?.id ?? visitor.address}`;
-  const hash = createHmac('sha256', AUTH_SECRET).update(name).digest();
+  const hash = keyedHash(context, name);
   const allowance = visitor.learner
     ? Math.max(GUEST_BANKS_PER_HOUR, 1) * LEARNER_FACTOR
     : GUEST_BANKS_PER_HOUR;
-  const isAdmitted = await context.db.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, name);
-    return recordBankStart(transaction, hash, certId, allowance * RATE_LIMIT_FACTOR);
-  });
+  const isAdmitted = await inTurn(context.db, name, (transaction) =>
+    recordBankStart(transaction, hash, certId, allowance * RATE_LIMIT_FACTOR),
+  );
   if (!isAdmitted) {
     throw rateLimited("You've opened many new certifications. Try this one again in an hour.");
   }

@@ -1,11 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
+import { logFailure, repeatUntilClosing } from '../../common/upkeep';
 import type { Context } from '../../context';
 import { Hall } from './hall';
 import { Heartbeat } from './heartbeat';
 import { Hints } from './hints';
 import { Matchmaker } from './matchmaker';
-import { logFailure } from './persistence';
 import { QuestionShelf } from './questionShelf';
 import { Receipts } from './receipts';
 import type { Venue } from './venue';
@@ -25,7 +24,7 @@ export interface Arena {
 }
 
 export async function openArena(context: Context): Promise<Arena> {
-  const { db, bus, closing } = context;
+  const { db, bus } = context;
   const heartbeat = new Heartbeat(context);
   const hints = new Hints(bus, heartbeat.host);
   const receipts = new Receipts();
@@ -43,16 +42,11 @@ export async function openArena(context: Context): Promise<Arena> {
   await hints.listen((battleIds) => hall.catchUp(battleIds));
   bus.onGap(() => hall.catchUpAll());
 
-  async function repeat(everyMs: number, chore: () => Promise<void>) {
-    while (await sleep(everyMs, true, { signal: closing }).catch(() => false)) {
-      await logFailure(venue, chore());
-    }
-  }
   const chores = [
-    repeat(SWEEP_MS, () => hall.sweep()),
-    repeat(SWEEP_MS, () => waitingRoom.sweep()),
-    repeat(SWEEP_MS, () => receipts.save(db)),
-    repeat(CATCH_UP_MS, () => hall.catchUpAll()),
+    repeatUntilClosing(context, SWEEP_MS, () => hall.sweep()),
+    repeatUntilClosing(context, SWEEP_MS, () => waitingRoom.sweep()),
+    repeatUntilClosing(context, SWEEP_MS, () => receipts.save(db)),
+    repeatUntilClosing(context, CATCH_UP_MS, () => hall.catchUpAll()),
   ];
 
   async function close() {

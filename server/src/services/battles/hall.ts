@@ -1,15 +1,15 @@
 import { forBoth, type Question } from '@certspar/core';
+import { logFailure } from '../../common/upkeep';
 import {
   findBattle,
   findBattlesDueBefore,
   findNewerStates,
   type BattleRecord,
 } from '../../db/queries/battles';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 import { OUTAGE_KNOWN_MS } from './heartbeat';
 import { LiveBattle } from './liveBattle';
 import { Occupant } from './occupant';
-import { logFailure } from './persistence';
 import type { Player } from './player';
 import type { Venue } from './venue';
 
@@ -45,8 +45,7 @@ export class Hall {
   async find(battleId: string): Promise<LiveBattle> {
     const known = this.battles.get(battleId);
     if (known) return known;
-    const record = await findBattle(this.venue.db, battleId);
-    if (!record) throw notFound('battle');
+    const record = found(await findBattle(this.venue.db, battleId), 'battle');
     return this.admit(record, await this.venue.shelf.read(record.questionIds));
   }
 

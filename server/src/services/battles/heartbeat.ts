@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { Outage, OutageLookup } from '@certspar/core';
+import { logFailure } from '../../common/upkeep';
 import type { Context } from '../../context';
 import { connectDatabase, type Db } from '../../db/connection';
 import { beatHeart, type InstanceRow } from '../../db/queries/instances';
 import { Refusal } from '../../errors';
-import { logFailure } from './persistence';
 
 const BEAT_MS = 1_000;
 const OUTAGE_AFTER_MS = 3_000;

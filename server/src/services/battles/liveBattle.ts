@@ -10,10 +10,11 @@ import {
   type Question,
   type Side,
 } from '@certspar/core';
+import { logFailure } from '../../common/upkeep';
 import { findBattle, updateLiveBattle, type BattleRecord } from '../../db/queries/battles';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 import { Occupant } from './occupant';
-import { logFailure, persistently } from './persistence';
+import { persistently } from './persistence';
 import type { Player } from './player';
 import { settleBattle } from './settlement';
 import { Turns } from './turns';
@@ -127,9 +128,7 @@ export class LiveBattle {
   }
 
   private async read(): Promise<BattleRecord> {
-    const record = await findBattle(this.venue.db, this.record.card.battleId);
-    if (!record) throw notFound('battle');
-    return record;
+    return found(await findBattle(this.venue.db, this.record.card.battleId), 'battle');
   }
 
   private adopt(record: BattleRecord): void {

@@ -22,12 +22,3 @@ export async function persistently<Result>(
     }
   }
 }
-
-/** For work that nobody waits on, and that the next sweep repeats if it fails. */
-export async function logFailure({ log, closing }: Context, work: Promise<unknown>): Promise<void> {
-  try {
-    await work;
-  } catch (error) {
-    if (!closing.aborted) log.error({ err: error }, 'battle upkeep failed');
-  }
-}

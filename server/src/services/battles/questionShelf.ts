@@ -1,5 +1,6 @@
 import { battlePool, drawForBattle, type Question } from '@certspar/core';
 import { LRUCache } from 'lru-cache';
+import { oncePer } from '../../common/oncePer';
 import type { Context } from '../../context';
 import { findQuestions } from '../../db/queries/questions';
 import { findSeenBits, hasSeen } from '../../db/queries/seenQuestions';
@@ -8,15 +9,14 @@ import { noteBankUse } from '../banks/demand';
 
 /** Draws battles' questions, and shares one copy of each between the battles that use it. */
 export class QuestionShelf {
-  private readonly pools = new WeakMap<readonly BankEntry[], BankEntry[]>();
+  private readonly poolOf = oncePer(battlePool<BankEntry>);
   private readonly questions = new LRUCache<string, Question>({ max: 5_000, ttl: 60_000 });
 
   constructor(private readonly context: Context) {}
 
   async draw(certId: string, bank: readonly BankEntry[], playerIds: string[]): Promise<Question[]> {
     const { db, random } = this.context;
-    const pool = this.pools.get(bank) ?? battlePool(bank);
-    this.pools.set(bank, pool);
+    const pool = this.poolOf(bank);
     const seen = await findSeenBits(db, playerIds, certId);
     const isSeen = (entry: BankEntry) => hasSeen(seen, entry);
     const unseenCount = bank.length - bank.filter(isSeen).length;

@@ -1,7 +1,7 @@
 import { otherSide, START_RATING, type QueueJoin, type QueueStatus } from '@certspar/core';
 import { findBattle } from '../../db/queries/battles';
 import { isBlockedEitherWay } from '../../db/queries/challenges';
-import { notFound, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
 import { currentRating } from '../seasons/ratings';
 import type { Arena } from './arena';
 import { readChallenge } from './challenges';
@@ -40,8 +40,7 @@ export async function joinChallenge(arena: Arena, player: Player, code: string) 
 
 export async function askForRematch(arena: Arena, player: Player, battleId: string) {
   const { db } = arena.venue;
-  const record = await findBattle(db, battleId);
-  if (!record) throw notFound('battle');
+  const record = found(await findBattle(db, battleId), 'battle');
   const rivalId = record.card.playerIds[otherSide(requireSide(record, player.userId))];
   if (!rivalId || (await isBlockedEitherWay(db, player.userId, rivalId))) throw rivalGone();
   return waitForFriend(arena, player, record.card.certId, rivalId);

@@ -13,15 +13,17 @@ import {
 import type { DataContext } from '../../context';
 import { findBattle, listEndedBattles, type BattleRecord } from '../../db/queries/battles';
 import { findQuestions } from '../../db/queries/questions';
-import { notFound, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
+import { readPage } from '../paging';
 
 const PAGE_SIZE = 10;
 
 /** To anyone but its players, a battle does not exist. */
 export function requireSide({ card }: BattleRecord, userId: string): Side {
-  const side = SIDES.find((each) => card.playerIds[each] === userId);
-  if (side === undefined) throw notFound('battle');
-  return side;
+  return found(
+    SIDES.find((each) => card.playerIds[each] === userId),
+    'battle',
+  );
 }
 
 function summaryOf({ card, state, ratings, startedAt }: BattleRecord, side: Side): BattleSummary {
@@ -49,18 +51,19 @@ export function resultOf(record: BattleRecord, questions: Question[], side: Side
 }
 
 export async function readResult({ db }: DataContext, userId: string, battleId: string) {
-  const record = await findBattle(db, battleId);
-  if (!record) throw notFound('battle');
+  const record = found(await findBattle(db, battleId), 'battle');
   const side = requireSide(record, userId);
   return resultOf(record, await findQuestions(db, record.questionIds), side);
 }
 
-export async function listResults(
+export function listResults(
   { db }: DataContext,
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<BattleSummary>> {
-  const records = await listEndedBattles(db, userId, PAGE_SIZE + 1, cursor);
-  const items = records.slice(0, PAGE_SIZE).map((one) => summaryOf(one, requireSide(one, userId)));
-  return { items, nextCursor: (records.length > PAGE_SIZE && items.at(-1)?.battleId) || null };
+  async function select(limit: number) {
+    const records = await listEndedBattles(db, userId, limit, cursor);
+    return records.map((record) => summaryOf(record, requireSide(record, userId)));
+  }
+  return readPage(select, ({ battleId }) => battleId, PAGE_SIZE);
 }

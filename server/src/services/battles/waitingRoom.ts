@@ -1,4 +1,5 @@
 import { BATTLE, type BankStatus, type QueueClosed, type QueueStatus } from '@certspar/core';
+import { logFailure } from '../../common/upkeep';
 import {
   deleteWaitingSeat,
   findSeats,
@@ -9,7 +10,7 @@ import { notFound, Refusal } from '../../errors';
 import { retiredCertification } from '../catalog/lookup';
 import { checkBattleBank, fillBattleBank } from './bank';
 import { INVITATIONS_CHANGED } from './invitations';
-import { logFailure, persistently } from './persistence';
+import { persistently } from './persistence';
 import type { Player } from './player';
 import type { Venue } from './venue';
 

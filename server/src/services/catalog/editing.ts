@@ -4,7 +4,7 @@ import type { Db } from '../../db/connection';
 import { findStoredEntries, storeEntries } from '../../db/queries/catalogEntries';
 import { lockSectionQuestions, markActive, markRemoved } from '../../db/queries/removals';
 import type { SectionRow } from '../../db/tables/catalog';
-import { notFound, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
 import { replenishBanks } from '../banks/demand';
 import { checkDrafts, refuseProblems, type CheckedDraft } from './drafts';
 import { problemsOf, revise } from './revision';
@@ -100,6 +100,5 @@ export async function readEntries({ db }: DataContext, ids?: string[]): Promise<
 
 export async function requireEntry(context: DataContext, id: string): Promise<CatalogEntry> {
   const [entry] = await readEntries(context, [id]);
-  if (!entry) throw notFound('certification');
-  return entry;
+  return found(entry, 'certification');
 }

@@ -7,7 +7,8 @@ import {
   selectBlockedPeople,
 } from '../../db/queries/community/people';
 import { invalidInput, notFound } from '../../errors';
-import { readPage, writeAs } from './support';
+import { readPage } from '../paging';
+import { writeAs } from './writeAs';
 
 export function listBlocked(db: Db, userId: string, cursor?: string): Promise<Page<Person>> {
   return readPage(

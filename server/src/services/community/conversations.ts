@@ -14,8 +14,9 @@ import {
 import { holdAccount } from '../../db/queries/community/people';
 import { takeTurn } from '../../db/queries/locks';
 import type { Learner } from '../../db/tables/accounts';
-import { invalidInput, notFound, Refusal } from '../../errors';
-import { found, readPage, writeAs } from './support';
+import { found, invalidInput, notFound, Refusal } from '../../errors';
+import { readPage } from '../paging';
+import { writeAs } from './writeAs';
 
 export const conversationClosed = () =>
   new Refusal(403, 'conversation_closed', "You can't message this person.");

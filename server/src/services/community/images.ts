@@ -12,10 +12,10 @@ import {
 import { isBlockedBy } from '../../db/queries/community/people';
 import { updateUser } from '../../db/queries/users';
 import type { Learner } from '../../db/tables/accounts';
-import { notFound } from '../../errors';
+import { found, notFound } from '../../errors';
 import { describeUser } from '../accounts/profile';
 import { reencode } from './reencode';
-import { found, writeAs } from './support';
+import { writeAs } from './writeAs';
 
 const POST_SIZE: ResizeOptions = {
   width: PHOTO_SIDE,
@@ -58,4 +58,5 @@ export async function readImage(db: Db, caller: Learner | null, id: string): Pro
   return jpeg;
 }
 
+/** Erases photos that were uploaded for a post that never came. */
 export const pruneUploads = ({ db }: DataContext) => deleteStaleUploads(db);

@@ -6,9 +6,9 @@ import type { Db } from '../../db/connection';
 import { deleteComment, findComment } from '../../db/queries/community/comments';
 import { blankMessage, lockVisibleMessage } from '../../db/queries/community/messages';
 import { deletePost, lockVisiblePost } from '../../db/queries/community/posts';
-import { forbidden } from '../../errors';
+import { forbidden, found } from '../../errors';
 import { MESSAGES_CHANGED, POST_GONE } from './channels';
-import { found, writeAs } from './support';
+import { writeAs } from './writeAs';
 
 interface ItemKind {
   /** Keeps the item from going, and returns its author's id if the viewer can see it. */

@@ -5,9 +5,11 @@ import { findMembership } from '../../db/queries/community/conversations';
 import { selectMessageChanges, takeSnapshot } from '../../db/queries/community/messageChanges';
 import { appendMessage, selectMessages } from '../../db/queries/community/messages';
 import { takeTurn } from '../../db/queries/locks';
+import { found } from '../../errors';
+import { readPage } from '../paging';
 import { MESSAGES_CHANGED } from './channels';
 import { conversationClosed } from './conversations';
-import { found, readPage, writeAs } from './support';
+import { writeAs } from './writeAs';
 
 export async function listMessages(
   db: Db,

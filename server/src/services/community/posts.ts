@@ -12,8 +12,9 @@ import {
   lockVisiblePost,
   selectPosts,
 } from '../../db/queries/community/posts';
-import { forbidden, notFound } from '../../errors';
-import { found, readPage, writeAs } from './support';
+import { forbidden, found, notFound } from '../../errors';
+import { readPage } from '../paging';
+import { writeAs } from './writeAs';
 
 export function listPosts(db: Db, viewerId: string, cursor?: number): Promise<Page<Post>> {
   return readPage(

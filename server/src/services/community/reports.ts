@@ -15,9 +15,10 @@ import {
   insertReport,
   selectReportedItems,
 } from '../../db/queries/community/reports';
-import { invalidInput } from '../../errors';
+import { found, invalidInput } from '../../errors';
+import { readPage } from '../paging';
 import { ITEM_KINDS } from './items';
-import { found, readPage, writeAs } from './support';
+import { writeAs } from './writeAs';
 
 export async function reportItem(
   { db, bus, clock }: DataContext,

@@ -1,5 +1,6 @@
 import { screenBank, tidyItem, type BankScreening, type Item } from '@certspar/core';
 import { z } from 'zod';
+import { parseJson } from '../../common/parseJson';
 
 const idSchema = z.object({ id: z.union([z.string(), z.number()]) });
 
@@ -9,14 +10,6 @@ const lineSchema = z.object({
   correctIndex: z.number().catch(NaN),
   explanation: z.string().catch(''),
 });
-
-function parseJson(line: string): unknown {
-  try {
-    return JSON.parse(line);
-  } catch {
-    return undefined;
-  }
-}
 
 function readLine(line: string, number: number): { id: string | number; item?: Item } {
   const value = parseJson(line);

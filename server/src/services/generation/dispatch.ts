@@ -3,7 +3,7 @@ import type { FillState, Syllabus } from '@certspar/core';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { endFill, listRunningFills, lockFill, markFillServed } from '../../db/queries/fills';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import { addUsage, deleteLapsedCalls, insertCalls } from '../../db/queries/modelCalls';
 import type { Fill, FillKey } from '../../db/tables/generation';
 import { requireSyllabus } from '../catalog/lookup';
@@ -67,8 +67,7 @@ async function advanceFill(db: Db, key: FillKey, capacity: Capacity, urgentOnly:
  */
 export async function claimCalls({ db, settings }: Context): Promise<Call[]> {
   if ((await listRunningFills(db)).length === 0) return [];
-  return db.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, 'model calls');
+  return inTurn(db, 'model calls', async (transaction) => {
     await deleteLapsedCalls(transaction);
     const capacity = await Capacity.read(transaction, settings);
     const fills = await listRunningFills(transaction);

@@ -1,4 +1,4 @@
-import { TopicPlanner, type ModelTask, type Slot, type Syllabus } from '@certspar/core';
+import { sumOf, TopicPlanner, type ModelTask, type Slot, type Syllabus } from '@certspar/core';
 import type { Db } from '../../db/connection';
 import { countByTopic } from '../../db/queries/banks';
 import { listUncheckedDrafts } from '../../db/queries/drafts';
@@ -29,8 +29,6 @@ const BATCH = 5;
 /** Someone who waits gets spare questions written, so that a rejection costs no second round. */
 const OVERSUPPLY = 1.5;
 
-const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-
 const within = <Thing extends Slot>(things: Thing[], sectionId?: string) =>
   things.filter((thing) => thing.sectionId === (sectionId ?? thing.sectionId));
 
@@ -57,7 +55,7 @@ async function planQuestions(db: Db, fill: Fill, { sections }: Syllabus, seats: 
   const covered = [...topics, ...coming.map((slot) => ({ ...slot, count: 1 }))];
   const planner = new TopicPlanner(sections, covered, (slot) => isWorthAsking(fill, slot));
   const practiceCount = (sectionId?: string) =>
-    sum(within(topics, sectionId).map((topic) => topic.practiceCount));
+    sumOf(within(topics, sectionId), (topic) => topic.practiceCount);
 
   function writingSteps(count: number, urgent: boolean, sectionId?: string): Step[] {
     return Array.from({ length: Math.min(Math.ceil(count / BATCH), seats) }).flatMap(() => {
@@ -77,7 +75,7 @@ async function planQuestions(db: Db, fill: Fill, { sections }: Syllabus, seats: 
     return writingSteps(wanted - within(coming, sectionId).length, true, sectionId);
   });
 
-  const activeCount = sum(topics.map(({ count }) => count));
+  const activeCount = sumOf(topics, ({ count }) => count);
   const emptySections = fill.forGuest ? 0 : planner.countEmptySections();
   const unplanned = Math.max(fill.target - activeCount - coming.length, emptySections);
   const unhurried = drafts.filter((draft) => !pressing.has(draft));

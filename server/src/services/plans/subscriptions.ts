@@ -2,7 +2,7 @@ import type { Membership } from '@certspar/core';
 import type { Context } from '../../context';
 import { claimDueSubscriptions, findSubscription } from '../../db/queries/subscriptions';
 import type { SubscriptionRow } from '../../db/tables/plans';
-import { notFound, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
 import { askStore } from './askStore';
 import { RECHECK_MS, recordStoreAnswer, toSubscription } from './membership';
 
@@ -36,8 +36,7 @@ async function recheck(context: Context, held: SubscriptionRow): Promise<Members
 
 /** The plan stays until the end of the period that was paid for. */
 export async function cancelSubscription(context: Context, userId: string): Promise<Membership> {
-  const held = await findSubscription(context.db, userId);
-  if (!held) throw notFound('subscription');
+  const held = found(await findSubscription(context.db, userId), 'subscription');
   await askStore(context, (store) => store.cancel(userId));
   return recheck(context, held);
 }

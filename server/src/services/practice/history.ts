@@ -1,5 +1,6 @@
 import {
   attemptModeSchema,
+  cursorAt,
   type AnsweredQuestion,
   type HistoryQuery,
   type Page,
@@ -13,20 +14,23 @@ import {
 } from '../../db/queries/attemptHistory';
 import { findQuestions } from '../../db/queries/questions';
 import { notFound } from '../../errors';
+import { readPage } from '../paging';
 
 const PAGE_SIZE = 30;
 const MODES = attemptModeSchema.options;
 
-export async function listHistory(
+export function listHistory(
   db: Db,
   userId: string,
   { mode, cursor }: HistoryQuery,
 ): Promise<Page<PastAttempt>> {
   const before = cursor && ([new Date(cursor[0]).toISOString(), cursor[1]] as const);
-  const page = { modes: mode ? [mode] : MODES, before, limit: PAGE_SIZE };
-  const items = await listAttempts(db, userId, page);
-  const last = items[PAGE_SIZE - 1];
-  return { items, nextCursor: last ? `${last.answeredAt}_${last.id}` : null };
+  const modes = mode ? [mode] : MODES;
+  return readPage(
+    (limit) => listAttempts(db, userId, { modes, before, limit }),
+    ({ answeredAt, id }) => cursorAt(answeredAt, id),
+    PAGE_SIZE,
+  );
 }
 
 export async function totalHistory(db: Db, userId: string) {

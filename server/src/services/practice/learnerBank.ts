@@ -1,21 +1,17 @@
-import { drawQuestions, type LocalDate } from '@certspar/core';
+import { drawQuestions, sumOf, type LocalDate } from '@certspar/core';
+import { oncePer } from '../../common/oncePer';
 import type { Context } from '../../context';
 import { findDrawFacts } from '../../db/queries/drawFacts';
 import { hasSeen } from '../../db/queries/seenQuestions';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 import { bankIndex, type BankEntry } from '../bankIndex';
 
-const pools = new WeakMap<readonly BankEntry[], Map<string, BankEntry[]>>();
-
 /** A bank's practice questions by section, worked out once for each version of the bank. */
-function practicePool(entries: readonly BankEntry[]): Map<string, BankEntry[]> {
-  const known = pools.get(entries);
-  if (known) return known;
+const practicePool = oncePer((entries: readonly BankEntry[]) => {
   const pool = new Map<string, BankEntry[]>(entries.map(({ sectionId }) => [sectionId, []]));
   for (const entry of entries) if (!entry.battleOnly) pool.get(entry.sectionId)?.push(entry);
-  pools.set(entries, pool);
   return pool;
-}
+});
 
 /** A certification's practice questions as they stand for one learner. */
 export async function openLearnerBank(
@@ -24,8 +20,7 @@ export async function openLearnerBank(
   certId: string,
   today: LocalDate,
 ) {
-  const facts = await findDrawFacts(context.db, userId, certId, today);
-  if (!facts) throw notFound('certification');
+  const facts = found(await findDrawFacts(context.db, userId, certId, today), 'certification');
   const entries = await bankIndex(context, certId, { version: facts.bankVersion });
   const pool = practicePool(entries);
   const unwanted = new Set([...facts.votedBadIds, ...facts.liveIds]);
@@ -33,7 +28,7 @@ export async function openLearnerBank(
 
   const sections = facts.sections.map((section) => {
     const questions = pool.get(section.id) ?? [];
-    const seen = questions.reduce((count, entry) => count + Number(isSeen(entry)), 0);
+    const seen = sumOf(questions, (entry) => Number(isSeen(entry)));
     return { ...section, questions, size: questions.length, seen };
   });
 
@@ -44,7 +39,7 @@ export async function openLearnerBank(
     isSeen,
     use: {
       activeCount: entries.length,
-      unseenCount: sections.reduce((count, { size, seen }) => count + size - seen, 0),
+      unseenCount: sumOf(sections, ({ size, seen }) => size - seen),
     },
     draw: (count: number, sectionId: string | null = null) =>
       drawQuestions({

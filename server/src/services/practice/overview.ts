@@ -3,7 +3,7 @@ import type { DataContext } from '../../context';
 import { findStudyOverview } from '../../db/queries/studyOverview';
 import { findWeeklyUsage } from '../../db/queries/usage';
 import type { Learner } from '../../db/tables/accounts';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 import { learnerCalendar } from './today';
 
 /** Null where neither the caller nor the learner's target names a known certification. */
@@ -13,14 +13,12 @@ export async function findOverview(
   certId = learner.targetCertId,
 ): Promise<StudyOverview | null> {
   const { now, today } = learnerCalendar(context, learner);
-  const found = certId && (await findStudyOverview(context.db, learner.id, certId, today));
-  return found ? { ...found, now: now.toISOString() } : null;
+  const overview = certId && (await findStudyOverview(context.db, learner.id, certId, today));
+  return overview ? { ...overview, now: now.toISOString() } : null;
 }
 
 export async function requireOverview(context: DataContext, learner: Learner, certId?: string) {
-  const overview = await findOverview(context, learner, certId);
-  if (!overview) throw notFound('certification');
-  return overview;
+  return found(await findOverview(context, learner, certId), 'certification');
 }
 
 export async function describeUsage(context: DataContext, learner: Learner): Promise<UsageReply> {

@@ -1,4 +1,10 @@
-import { REVIEW_PAGE_SIZE, type Page, type ReviewItem, type ReviewQuery } from '@certspar/core';
+import {
+  cursorAt,
+  REVIEW_PAGE_SIZE,
+  type Page,
+  type ReviewItem,
+  type ReviewQuery,
+} from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
 import { findQuestions } from '../../db/queries/questions';
@@ -28,5 +34,5 @@ export async function listDueReviews(
   const scope = { dueBy: today, certId, after: cursor, withBattleOnly: true };
   const items = await listReviewItems(context.db, learner.id, scope);
   const last = items[REVIEW_PAGE_SIZE - 1];
-  return { items, nextCursor: last ? `${last.dueOn}_${last.questionId}` : null };
+  return { items, nextCursor: last ? cursorAt(last.dueOn, last.questionId) : null };
 }

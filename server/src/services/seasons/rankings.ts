@@ -10,7 +10,7 @@ import {
 import type { DataContext } from '../../context';
 import { findSeasonTable } from '../../db/queries/rankings';
 import type { Learner } from '../../db/tables/accounts';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 
 export async function readRankings(
   { db, clock }: DataContext,
@@ -19,8 +19,10 @@ export async function readRankings(
   choice: SeasonChoice,
 ): Promise<Rankings> {
   const season = choice === 'current' ? seasonAt(clock.now()) : seasonBefore(clock.now());
-  const table = await findSeasonTable(db, { certId, isoWeek: season.isoWeek }, learner.id);
-  if (!table) throw notFound('certification');
+  const table = found(
+    await findSeasonTable(db, { certId, isoWeek: season.isoWeek }, learner.id),
+    'certification',
+  );
 
   const { certName, players, top, own, ahead, history } = table;
   const items = withRanks(

@@ -1,9 +1,10 @@
-import type {
-  Question,
-  QuestionRecord,
-  RemovedPage,
-  RemovedQuery,
-  SuspectQuery,
+import {
+  cursorAt,
+  type Question,
+  type QuestionRecord,
+  type RemovedPage,
+  type RemovedQuery,
+  type SuspectQuery,
 } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
@@ -11,15 +12,15 @@ import { countFirstAnswers, findSuspectKeys } from '../../db/queries/firstAnswer
 import { findQuestions } from '../../db/queries/questions';
 import { findRemoval, listRemovals } from '../../db/queries/removals';
 import { countBadVoteReasons } from '../../db/queries/votes';
-import { notFound } from '../../errors';
+import { found } from '../../errors';
 import { requireSyllabus } from '../catalog/lookup';
+import { readPage } from '../paging';
 
 const PAGE_SIZE = 100;
 
 export async function requireQuestion(db: Db, id: string): Promise<Question> {
   const [question] = await findQuestions(db, [id]);
-  if (!question) throw notFound('question');
-  return question;
+  return found(question, 'question');
 }
 
 export async function describeQuestion({ db }: DataContext, id: string): Promise<QuestionRecord> {
@@ -45,10 +46,9 @@ export async function listSuspectKeys({ db }: DataContext, query: SuspectQuery) 
 
 export async function listRemoved({ db }: DataContext, query: RemovedQuery): Promise<RemovedPage> {
   if (query.certId) await requireSyllabus(db, query.certId);
-  const rows = await listRemovals(db, query, PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map((row) => ({ ...row, removedAt: row.removedAt.toISOString() }));
-  const last = rows.length > PAGE_SIZE && items.at(-1);
-  return { items, nextCursor: last ? `${last.removedAt}_${last.id}` : null };
+  async function select(limit: number) {
+    const rows = await listRemovals(db, query, limit);
+    return rows.map((row) => ({ ...row, removedAt: row.removedAt.toISOString() }));
+  }
+  return readPage(select, ({ removedAt, id }) => cursorAt(removedAt, id), PAGE_SIZE);
 }

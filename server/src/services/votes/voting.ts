@@ -1,7 +1,7 @@
 import type { Vote, VoteReply } from '@certspar/core';
 import type { DataContext } from '../../context';
 import { findTally, saveVote } from '../../db/queries/votes';
-import { notFound, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
 
 export async function castVote(
   { db }: DataContext,
@@ -10,9 +10,7 @@ export async function castVote(
   vote: Vote,
 ): Promise<VoteReply> {
   await saveVote(db, { userId, questionId }, vote);
-  const found = await findTally(db, { userId, questionId });
-  if (!found) throw notFound('question');
-  const { answered, ...tally } = found;
+  const { answered, ...tally } = found(await findTally(db, { userId, questionId }), 'question');
   if (!answered) throw new Refusal(403, 'not_answered', 'Answer this question before you vote.');
   return { questionId, value: vote.value, reason: vote.reason ?? null, ...tally };
 }
