@@ -10,7 +10,7 @@ import TopBar from '../components/TopBar';
 import { useLearner } from '../hooks/useLearner';
 import { useLeave } from '../hooks/useLeave';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useProfileForm } from '../hooks/useProfileForm';
+import { useProfileForm } from '../hooks/account/useProfileForm';
 
 export default function EditProfileScreen() {
   const [isSaved, setSaved] = useState(false);

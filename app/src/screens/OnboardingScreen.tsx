@@ -4,8 +4,8 @@ import Button from '../components/Button';
 import ErrorNotice from '../components/ErrorNotice';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
-import { useAccountSync } from '../hooks/useAccountSync';
-import { useProfileForm } from '../hooks/useProfileForm';
+import { useAccountSync } from '../hooks/account/useAccountSync';
+import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useTrialStore } from '../store/practice/useTrialStore';
 import { useAccountStore } from '../store/useAccountStore';
 

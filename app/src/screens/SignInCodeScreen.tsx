@@ -9,7 +9,7 @@ import FormText from '../components/FormText';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
 import { theme } from '../constants/theme';
-import { useCodeResend, useCodeSignIn } from '../hooks/useSignIn';
+import { useCodeResend, useCodeSignIn } from '../hooks/account/useSignIn';
 import type { ScreenProps } from '../navigation/types';
 
 export default function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {

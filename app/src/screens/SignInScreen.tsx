@@ -9,7 +9,7 @@ import FormText from '../components/FormText';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
-import { useCodeRequest } from '../hooks/useSignIn';
+import { useCodeRequest } from '../hooks/account/useSignIn';
 import type { ScreenProps } from '../navigation/types';
 import { useAccountStore } from '../store/useAccountStore';
 

@@ -4,7 +4,7 @@ import { notificationAsync } from 'expo-haptics';
 import { refusal } from '../../test/fakeServer';
 import { MIKA, press, renderApp } from '../../test/renderApp';
 import { overview, pack, QUESTION, receiptFor, SET, studyReplies } from '../../test/study';
-import { forgetStudyData } from '../store/forgetStudyData';
+import { forgetStudyData } from '../store/practice/forgetStudyData';
 import { useAccountStore } from '../store/useAccountStore';
 
 jest.mock('expo-haptics', () => ({

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { appParts } from '../../config/parts';
-import type { ProfileFields } from '../../hooks/useProfileForm';
+import type { ProfileFields } from '../../hooks/account/useProfileForm';
 import { localDayOf } from '../../utils/localDay';
 import CertificationSheet from '../catalog/CertificationSheet';
 import Field from '../Field';

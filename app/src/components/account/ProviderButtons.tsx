@@ -1,4 +1,4 @@
-import { useSocialSignIn } from '../../hooks/useSignIn';
+import { useSocialSignIn } from '../../hooks/account/useSignIn';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 

@@ -1,6 +1,6 @@
 import { BATTLE } from '@certspar/core';
-import { useMsUntil } from '../../hooks/battle/useTicker';
-import type { Bout } from '../../store/useBattleStore';
+import { useMsUntil } from '../../hooks/useTicker';
+import type { Bout } from '../../store/battle/useBattleStore';
 import { BATTLE_FORMAT } from '../../utils/battleWording';
 import AppText from '../AppText';
 import Stack from '../Stack';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { theme, type Hue, type Tone } from '../../constants/theme';
-import type { Bout } from '../../store/useBattleStore';
+import type { Bout } from '../../store/battle/useBattleStore';
 import { roundVerdict } from '../../utils/battleWording';
 import AppText from '../AppText';
 import Row from '../Row';

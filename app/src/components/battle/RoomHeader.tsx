@@ -1,7 +1,7 @@
 import { BATTLE, type BattleStart } from '@certspar/core';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useMsUntil } from '../../hooks/battle/useTicker';
+import { useMsUntil } from '../../hooks/useTicker';
 import { useLeave } from '../../hooks/useLeave';
 import { useOnline } from '../../hooks/useOnline';
 import { useSocketConnected } from '../../hooks/useSocket';

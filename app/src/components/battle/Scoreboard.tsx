@@ -1,7 +1,7 @@
 import { otherSide, type BattleStart, type Side } from '@certspar/core';
 import { StyleSheet } from 'react-native';
 import { theme, type Hue } from '../../constants/theme';
-import type { Bout } from '../../store/useBattleStore';
+import type { Bout } from '../../store/battle/useBattleStore';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';

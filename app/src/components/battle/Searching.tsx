@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useTicker } from '../../hooks/battle/useTicker';
+import { useTicker } from '../../hooks/useTicker';
 import { useSocketConnected } from '../../hooks/useSocket';
-import type { Search } from '../../store/useSearchStore';
+import type { Search } from '../../store/battle/useSearchStore';
 import { KIND_NAMES } from '../../utils/battleWording';
 import { minutesAndSeconds } from '../../utils/studyWording';
 import AppText from '../AppText';

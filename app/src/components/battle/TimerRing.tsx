@@ -1,8 +1,8 @@
 import { BATTLE } from '@certspar/core';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useMsUntil } from '../../hooks/battle/useTicker';
-import type { Bout } from '../../store/useBattleStore';
+import { useMsUntil } from '../../hooks/useTicker';
+import type { Bout } from '../../store/battle/useBattleStore';
 import AppText from '../AppText';
 import Ring from '../Ring';
 import Stack from '../Stack';

@@ -1,5 +1,5 @@
 import type { Certification } from '@certspar/core';
-import { useCertificationSearch } from '../../hooks/useCertificationSearch';
+import { useCertificationSearch } from '../../hooks/catalog/useCertificationSearch';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';

@@ -1,4 +1,4 @@
-import type { DraftControl } from '../../hooks/community/useDraft';
+import type { DraftControl } from '../../hooks/useDraft';
 import { useOnline } from '../../hooks/useOnline';
 import Composer from '../Composer';
 import ErrorNotice from '../ErrorNotice';

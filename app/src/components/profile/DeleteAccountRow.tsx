@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
 import ConfirmSheet from '../ConfirmSheet';
 import ListRow from '../ListRow';
 

@@ -1,6 +1,6 @@
 import { ASK_AI, PLAN_ALLOWANCES } from '@certspar/core';
 import { useNavigation } from '@react-navigation/native';
-import type { DraftControl } from '../../hooks/community/useDraft';
+import type { DraftControl } from '../../hooks/useDraft';
 import { useLearner } from '../../hooks/useLearner';
 import { useOnline } from '../../hooks/useOnline';
 import Button from '../Button';

@@ -3,7 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { sendLeave } from '../../services/battles';
-import { liveBattleId, useBattleStore } from '../../store/useBattleStore';
+import { liveBattleId, useBattleStore } from '../../store/battle/useBattleStore';
 import { roundVerdict } from '../../utils/battleWording';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSocketConnected } from '../useSocket';

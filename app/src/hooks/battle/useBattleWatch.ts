@@ -7,8 +7,8 @@ import { Keyboard } from 'react-native';
 import { navigationRef } from '../../navigation/ref';
 import { queryClient } from '../../services/queryClient';
 import { onSocketEvent } from '../../services/socket';
-import { liveBattleId, useBattleStore } from '../../store/useBattleStore';
-import { useSearchStore } from '../../store/useSearchStore';
+import { liveBattleId, useBattleStore } from '../../store/battle/useBattleStore';
+import { useSearchStore } from '../../store/battle/useSearchStore';
 import { toast } from '../../utils/toast';
 import { battleResultKey } from './useBattleResults';
 

@@ -6,7 +6,7 @@ import { useCallback } from 'react';
 import { Share } from 'react-native';
 import type { Challenge } from '@certspar/core';
 import { fetchChallenge, postChallenge } from '../../services/battles';
-import { useSearchStore } from '../../store/useSearchStore';
+import { useSearchStore } from '../../store/battle/useSearchStore';
 import { toast } from '../../utils/toast';
 import { useLearner } from '../useLearner';
 import { useServerData } from '../useServerData';

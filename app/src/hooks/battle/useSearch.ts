@@ -2,7 +2,7 @@ import { otherSide, type BattleStart, type Challenge, type Invitation } from '@c
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { sendDecline } from '../../services/battles';
-import { useSearchStore } from '../../store/useSearchStore';
+import { useSearchStore } from '../../store/battle/useSearchStore';
 
 const forgetFailureOnLeaving = () => () => useSearchStore.setState({ failure: null });
 

@@ -5,7 +5,7 @@ import {
   sendMessage,
 } from '../../services/community/conversations';
 import { usePagedData, useServerData } from '../useServerData';
-import { useDraft } from './useDraft';
+import { useDraft } from '../useDraft';
 import { useReadMark } from './useReadMark';
 
 export function useConversation(conversationId: string) {

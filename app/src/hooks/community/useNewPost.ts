@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { communityKeys, refreshAndForget } from '../../services/community/cache';
 import { PhotoAccessDenied, pickPhoto, uploadPhoto } from '../../services/community/photos';
 import { createPost } from '../../services/community/posts';
-import { useDraft } from './useDraft';
+import { useDraft } from '../useDraft';
 
 export function useNewPost() {
   const picking = useMutation({ mutationFn: pickPhoto, gcTime: 0 });

@@ -2,7 +2,7 @@ import { communityKeys, refresh } from '../../services/community/cache';
 import { createComment, fetchComments, fetchPost } from '../../services/community/posts';
 import { hasErrorCode } from '../../services/http';
 import { usePagedData, useServerData } from '../useServerData';
-import { useDraft } from './useDraft';
+import { useDraft } from '../useDraft';
 
 export function usePost(postId: string) {
   const post = useServerData(communityKeys.post(postId), () => fetchPost(postId));

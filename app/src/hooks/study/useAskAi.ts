@@ -6,7 +6,7 @@ import { queryClient } from '../../services/queryClient';
 import { sendOutbox } from '../../store/practice/outbox';
 import { recordOf } from '../../store/practice/useStudyStore';
 import type { Draft } from '../../store/useDraftStore';
-import { useDraft } from '../community/useDraft';
+import { useDraft } from '../useDraft';
 import { useToday } from '../practice/useToday';
 import { useLearner } from '../useLearner';
 import { useServerData } from '../useServerData';

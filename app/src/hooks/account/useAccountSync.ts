@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { fetchMe } from '../services/account';
-import { useAccountStore } from '../store/useAccountStore';
+import { fetchMe } from '../../services/account';
+import { useAccountStore } from '../../store/useAccountStore';
 
 async function syncAccount() {
   const { user: before, receiveUser, saveProfile } = useAccountStore.getState();

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDraftStore, type Draft } from '../../store/useDraftStore';
+import { useDraftStore, type Draft } from '../store/useDraftStore';
 
 /** Text that stays on the device until `deliver` has succeeded with it. */
 export function useDraft(place: string, deliver: (draft: Draft) => Promise<unknown>) {

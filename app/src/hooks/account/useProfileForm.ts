@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useAccountStore } from '../store/useAccountStore';
-import { localDayOf } from '../utils/localDay';
+import { useAccountStore } from '../../store/useAccountStore';
+import { localDayOf } from '../../utils/localDay';
 
 const fieldsSchema = profileSchema.omit({ timezone: true }).extend({
   targetCertId: z.string().min(1, 'Choose the exam that you are studying for.'),

@@ -1,5 +1,5 @@
-import { keepPack, usePackStore } from './practice/usePackStore';
-import { eraseRecord } from './practice/useStudyStore';
+import { keepPack, usePackStore } from './usePackStore';
+import { eraseRecord } from './useStudyStore';
 
 /** Wipes all that the device holds of a deleted account's studying. */
 export async function forgetStudyData(userId: string): Promise<void> {

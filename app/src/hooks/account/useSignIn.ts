@@ -1,11 +1,11 @@
 import { SIGN_IN_CODE, type CodeSignIn, type IdentityProvider } from '@certspar/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { fetchProviders, redeemCode, requestCode } from '../services/account';
-import { hasErrorCode } from '../services/http';
-import { signInThrough } from '../services/socialSignIn';
-import { useAccountStore } from '../store/useAccountStore';
-import { useServerData } from './useServerData';
+import { fetchProviders, redeemCode, requestCode } from '../../services/account';
+import { hasErrorCode } from '../../services/http';
+import { signInThrough } from '../../services/socialSignIn';
+import { useAccountStore } from '../../store/useAccountStore';
+import { useServerData } from '../useServerData';
 
 export function useCodeRequest() {
   return useMutation({

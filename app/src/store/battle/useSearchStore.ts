@@ -1,8 +1,8 @@
 import type { BankStatus, Invitation, QueueClosed, QueueStatus } from '@certspar/core';
 import { create } from 'zustand';
-import { sendCancel, sendSearch, type SearchRequest } from '../services/battles';
-import { hasErrorCode } from '../services/http';
-import { isSocketConnected } from '../services/socket';
+import { sendCancel, sendSearch, type SearchRequest } from '../../services/battles';
+import { hasErrorCode } from '../../services/http';
+import { isSocketConnected } from '../../services/socket';
 
 type Wanted = SearchRequest & {
   /** Set when the wait is for one person. */

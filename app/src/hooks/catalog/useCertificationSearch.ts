@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { fetchCertifications } from '../services/catalog';
-import { usePagedData } from './useServerData';
+import { fetchCertifications } from '../../services/catalog';
+import { usePagedData } from '../useServerData';
 
 const TYPING_PAUSE_MS = 150;
 

@@ -6,8 +6,8 @@ import {
   type BattleStart,
 } from '@certspar/core';
 import { create } from 'zustand';
-import { sendAnswer, sendResume } from '../services/battles';
-import { isPassingFault } from '../services/http';
+import { sendAnswer, sendResume } from '../../services/battles';
+import { isPassingFault } from '../../services/http';
 
 const RESEND_MS = 400;
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { deleteMe } from '../services/account';
-import { forgetStudyData } from '../store/forgetStudyData';
-import { useAccountStore } from '../store/useAccountStore';
-import { toast } from '../utils/toast';
-import { useLearner } from './useLearner';
+import { deleteMe } from '../../services/account';
+import { forgetStudyData } from '../../store/practice/forgetStudyData';
+import { useAccountStore } from '../../store/useAccountStore';
+import { toast } from '../../utils/toast';
+import { useLearner } from '../useLearner';
 
 /** Erases the account on the server, then what this device holds of it. */
 export function useDeleteAccount() {
