@@ -79,7 +79,7 @@ test('Acceptance: Practice limit', async ({ world, phone }) => {
   await look(page, 'home-at-limit');
   await startPractice(page);
   await expect(text(page, 'Weekly limit reached')).toBeVisible();
-  await expect(text(page, 'Resets Monday, Jan 18')).toBeVisible();
+  await expect(text(page, 'Resets Monday 18 January')).toBeVisible();
   await look(page, 'limit');
   await button(page, 'See Plans').click();
   await expect(page).toHaveURL('/plans');
@@ -245,14 +245,14 @@ test('the Daily Question is that of the day on which it is answered', async ({ w
   await world.setNow('2027-01-12T23:50:00Z');
   const learner = await world.learner({ certId });
   const page = await phone(learner, { path: '/daily' });
-  await expect(text(page, 'Tuesday, Jan 12')).toBeVisible();
+  await expect(text(page, 'Tuesday 12 January')).toBeVisible();
   await page.context().setOffline(true);
   const first = await answerQuestion(world, page);
   await button(page, 'Done').click();
 
   await world.setNow('2027-01-13T00:10:00Z', page);
   await button(page, 'Answer').click();
-  await expect(text(page, 'Wednesday, Jan 13')).toBeVisible();
+  await expect(text(page, 'Wednesday 13 January')).toBeVisible();
   await page.context().setOffline(false);
   await expect.poll(() => totalsOf(learner)).toEqual({ daily: 1 });
   expect((await answerQuestion(world, page)).id).not.toBe(first.id);

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useOnline } from '../hooks/useOnline';
 import type { Loadable } from '../hooks/useServerData';
-import Button from './Button';
 import Spinner from './Spinner';
 import StateMessage from './StateMessage';
 
@@ -28,8 +27,12 @@ export default function DataView<Data>({ source, children }: Props<Data>) {
   }
   if (isLoading || !error) return <Spinner />;
   return (
-    <StateMessage icon="alert-circle" hue="wrong" title="That didn't load" detail={error.message}>
-      <Button label="Try again" kind="secondary" icon="refresh" onPress={reload} />
-    </StateMessage>
+    <StateMessage
+      icon="alert-circle"
+      hue="wrong"
+      title="That didn't load"
+      detail={error.message}
+      onRetry={reload}
+    />
   );
 }

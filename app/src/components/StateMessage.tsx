@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { theme, type Hue } from '../constants/theme';
 import AppText from './AppText';
+import Button from './Button';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import Stack from './Stack';
@@ -11,12 +12,13 @@ interface Props {
   hue?: Hue;
   title: string;
   detail?: string;
-  /** What to do next. */
+  onRetry?(): void;
+  /** What else to do next. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has nothing else to show: empty, failed, offline or at a limit. */
-export default function StateMessage({ icon, hue, title, detail, children }: Props) {
+export default function StateMessage({ icon, hue, title, detail, onRetry, children }: Props) {
   return (
     <Stack gap="md" align="center" justify="center" style={styles.area}>
       <IconTile icon={icon} hue={hue} size={64} />
@@ -29,6 +31,7 @@ export default function StateMessage({ icon, hue, title, detail, children }: Pro
         </AppText>
       )}
       <Stack gap="sm" style={styles.actions}>
+        {onRetry && <Button label="Try again" kind="secondary" icon="refresh" onPress={onRetry} />}
         {children}
       </Stack>
     </Stack>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import AppText from '../components/AppText';
 import DataView from '../components/DataView';
+import Footnote from '../components/Footnote';
 import Pill from '../components/Pill';
 import QuestionHeading from '../components/question/QuestionHeading';
 import Screen from '../components/Screen';
@@ -34,14 +34,12 @@ export default function AskAiScreen({ route }: ScreenProps<'AskAi'>) {
                   <Exchange key={id} text={text} answer={answer} />
                 ))}
                 {writing && <Exchange {...writing} isWriting />}
-                <AppText variant="small" tone="faint" align="center">
-                  AI can be wrong, so check what matters.
-                </AppText>
+                <Footnote>AI can be wrong, so check what matters.</Footnote>
               </Stack>
             ) : (
               <StateMessage
                 icon="sparkles"
-                title="What’s still unclear?"
+                title="What's still unclear?"
                 detail="The AI sees this question and your answer. Ask why a choice is wrong, or for an example."
               />
             )}

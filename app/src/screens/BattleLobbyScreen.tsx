@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import AppText from '../components/AppText';
 import CodeSheet from '../components/battle/CodeSheet';
 import InvitationCard from '../components/battle/InvitationCard';
 import RecentBattles from '../components/battle/RecentBattles';
@@ -7,6 +6,7 @@ import Searching from '../components/battle/Searching';
 import Button from '../components/Button';
 import TargetTopBar from '../components/catalog/TargetTopBar';
 import ErrorNotice from '../components/ErrorNotice';
+import Footnote from '../components/Footnote';
 import ListRow from '../components/ListRow';
 import OfflineNotice from '../components/OfflineNotice';
 import Row from '../components/Row';
@@ -29,9 +29,7 @@ export default function BattleLobbyScreen({ navigation }: ScreenProps<'BattleLob
   const footer = !search && (
     <>
       <ErrorNotice error={failure} />
-      <AppText variant="small" tone="faint" align="center">
-        {BATTLE_FORMAT} Ranked moves your rating.
-      </AppText>
+      <Footnote>{BATTLE_FORMAT} Ranked moves your rating.</Footnote>
       <Row align="stretch">
         <Button
           flex={1}

@@ -1,10 +1,9 @@
 import Avatar from '../components/Avatar';
 import Button from '../components/Button';
-import Card from '../components/Card';
 import ErrorNotice from '../components/ErrorNotice';
-import ListRow from '../components/ListRow';
 import OfflineNotice from '../components/OfflineNotice';
 import PagedList from '../components/PagedList';
+import RowCard from '../components/RowCard';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
@@ -26,21 +25,19 @@ export default function BlockedUsersScreen() {
       <PagedList
         source={people}
         renderItem={(person) => (
-          <Card flush>
-            <ListRow
-              title={person.displayName}
-              leading={<Avatar person={person} />}
-              trailing={
-                <Button
-                  label="Unblock"
-                  kind="tinted"
-                  compact
-                  busy={person.id === unblockingId}
-                  onPress={() => unblock(person)}
-                />
-              }
-            />
-          </Card>
+          <RowCard
+            title={person.displayName}
+            leading={<Avatar person={person} />}
+            trailing={
+              <Button
+                label="Unblock"
+                kind="tinted"
+                compact
+                busy={person.id === unblockingId}
+                onPress={() => unblock(person)}
+              />
+            }
+          />
         )}
         empty={
           <StateMessage

@@ -1,10 +1,10 @@
 import { COMMUNITY_TEXT_LIMITS } from '@certspar/core';
 import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
-import DraftComposer from '../components/community/DraftComposer';
 import MessageList from '../components/community/MessageList';
 import PersonSheet from '../components/community/PersonSheet';
 import DataView from '../components/DataView';
+import DraftComposer from '../components/DraftComposer';
 import IconButton from '../components/IconButton';
 import Notice from '../components/Notice';
 import OfflineNotice from '../components/OfflineNotice';

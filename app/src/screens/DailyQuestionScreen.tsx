@@ -6,7 +6,7 @@ import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
 import { useDailyQuestion } from '../hooks/practice/useDailyQuestion';
 import { useLeave } from '../hooks/useLeave';
-import { dayName } from '../utils/studyWording';
+import { dayName } from '../utils/dateWording';
 
 export default function DailyQuestionScreen() {
   const leave = useLeave();

@@ -1,10 +1,10 @@
 import { weakestSection } from '@certspar/core';
 import DataView from '../components/DataView';
-import SyncNotice from '../components/practice/SyncNotice';
-import SectionBars from '../components/results/SectionBars';
 import Screen from '../components/Screen';
+import SectionBars from '../components/SectionBars';
 import Suggestions from '../components/study/Suggestions';
 import WeakestSectionCard from '../components/study/WeakestSectionCard';
+import SyncNotice from '../components/SyncNotice';
 import TopBar from '../components/TopBar';
 import { useDiagnosis } from '../hooks/study/useDiagnosis';
 import { useLearner } from '../hooks/useLearner';

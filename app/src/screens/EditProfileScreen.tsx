@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import ProfileFormFields from '../components/account/ProfileFormFields';
 import Button from '../components/Button';
-import AvatarEditor from '../components/community/AvatarEditor';
 import ConfirmSheet from '../components/ConfirmSheet';
 import ErrorNotice from '../components/ErrorNotice';
 import OfflineNotice from '../components/OfflineNotice';
+import AvatarEditor from '../components/profile/AvatarEditor';
+import ProfileFormFields from '../components/profile/ProfileFormFields';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
+import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useLearner } from '../hooks/useLearner';
 import { useLeave } from '../hooks/useLeave';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useProfileForm } from '../hooks/account/useProfileForm';
 
 export default function EditProfileScreen() {
   const [isSaved, setSaved] = useState(false);

@@ -1,5 +1,4 @@
 import { accuracyOf, type AttemptMode } from '@certspar/core';
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -14,6 +13,7 @@ import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
 import { useHistory, useModeTotals } from '../hooks/practice/useHistory';
 import type { ScreenProps } from '../navigation/types';
+import { shortDate } from '../utils/dateWording';
 import { MODE_NAMES, percentOf } from '../utils/studyWording';
 import { counted } from '../utils/wording';
 
@@ -60,7 +60,7 @@ export default function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           <RowGroup>
             <AnswerRow
               {...attempt}
-              detail={`${MODE_NAMES[attempt.mode]} · ${format(attempt.answeredAt, 'MMM d')}`}
+              detail={`${MODE_NAMES[attempt.mode]} · ${shortDate(attempt.answeredAt)}`}
             />
           </RowGroup>
         )}

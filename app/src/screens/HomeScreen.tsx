@@ -3,10 +3,10 @@ import DailyCard from '../components/home/DailyCard';
 import HomeHeader from '../components/home/HomeHeader';
 import NextSteps from '../components/home/NextSteps';
 import PracticeLauncher from '../components/home/PracticeLauncher';
+import ReminderNudge from '../components/home/ReminderNudge';
 import StreakCard from '../components/home/StreakCard';
-import SyncNotice from '../components/practice/SyncNotice';
 import Screen from '../components/Screen';
-import ReminderNudge from '../components/study/ReminderNudge';
+import SyncNotice from '../components/SyncNotice';
 import { useStudyProgress } from '../hooks/practice/useStudyProgress';
 
 export default function HomeScreen() {

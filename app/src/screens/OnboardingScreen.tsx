@@ -1,7 +1,7 @@
 import type { User } from '@certspar/core';
-import ProfileFormFields from '../components/account/ProfileFormFields';
 import Button from '../components/Button';
 import ErrorNotice from '../components/ErrorNotice';
+import ProfileFormFields from '../components/profile/ProfileFormFields';
 import Screen from '../components/Screen';
 import TopBar from '../components/TopBar';
 import { useAccountSync } from '../hooks/account/useAccountSync';

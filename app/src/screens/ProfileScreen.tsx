@@ -1,23 +1,23 @@
 import { PLAN_NAMES } from '@certspar/core';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import Avatar from '../components/Avatar';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
-import ProfileFigures from '../components/practice/ProfileFigures';
 import DeleteAccountRow from '../components/profile/DeleteAccountRow';
+import ProfileFigures from '../components/profile/ProfileFigures';
+import ReminderRow from '../components/profile/ReminderRow';
 import SignOutRow from '../components/profile/SignOutRow';
+import RowCard from '../components/RowCard';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
-import ReminderRow from '../components/study/ReminderRow';
 import TopBar from '../components/TopBar';
 import { useLearner } from '../hooks/useLearner';
 import type { ScreenProps } from '../navigation/types';
+import { fullDate } from '../utils/dateWording';
 
 export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const learner = useLearner();
   const { displayName, email, plan, targetCertName, examDate } = learner;
-  const examDay = examDate ? format(parseISO(examDate), 'EEEE d MMMM yyyy') : 'Not set';
+  const examDay = examDate ? fullDate(examDate) : 'Not set';
   const edit = () => navigation.navigate('EditProfile');
 
   return (
@@ -29,14 +29,12 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         />
       }
     >
-      <RowGroup>
-        <ListRow
-          leading={<Avatar person={learner} size={56} hue="accent" />}
-          title={displayName}
-          detail={email ?? undefined}
-          onPress={edit}
-        />
-      </RowGroup>
+      <RowCard
+        leading={<Avatar person={learner} size={56} hue="accent" />}
+        title={displayName}
+        detail={email ?? undefined}
+        onPress={edit}
+      />
       <ProfileFigures />
       <RowGroup label="Study">
         <ListRow

@@ -32,7 +32,7 @@ export default function QuestionDetailScreen({ route }: ScreenProps<'QuestionDet
             {question.status === 'removed' && (
               <Notice
                 hue="caution"
-                message="This question has been removed, so don’t rely on it."
+                message="This question has been removed, so don't rely on it."
               />
             )}
             <QuestionHeading question={question} />

@@ -1,16 +1,16 @@
 import { liveStreak, scoreSet, weakestSection } from '@certspar/core';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
-import ListRow from '../components/ListRow';
 import AdSlot from '../components/plans/AdSlot';
-import SyncNotice from '../components/practice/SyncNotice';
 import AnswerRow from '../components/question/AnswerRow';
 import ResultActions from '../components/results/ResultActions';
 import ScoreCard from '../components/results/ScoreCard';
-import SectionBars from '../components/results/SectionBars';
+import RowCard from '../components/RowCard';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import SectionBars from '../components/SectionBars';
 import StateMessage from '../components/StateMessage';
+import SyncNotice from '../components/SyncNotice';
 import TopBar from '../components/TopBar';
 import { useStudyProgress } from '../hooks/practice/useStudyProgress';
 import { useStudyRecord } from '../hooks/practice/useStudyRecord';
@@ -58,14 +58,12 @@ export default function ResultsScreen({ navigation, route }: ScreenProps<'Result
       <SyncNotice />
       <SectionBars sections={score.sections} />
       {weakest && weakest.correct < weakest.answered && (
-        <RowGroup>
-          <ListRow
-            icon="sparkles"
-            title={`Work on ${weakest.name} next`}
-            detail="Your weakest section so far"
-            onPress={() => navigation.navigate('SectionPicker', { sectionId: weakest.id })}
-          />
-        </RowGroup>
+        <RowCard
+          icon="sparkles"
+          title={`Work on ${weakest.name} next`}
+          detail="Your weakest section so far"
+          onPress={() => navigation.navigate('SectionPicker', { sectionId: weakest.id })}
+        />
       )}
       <AdSlot />
       <RowGroup label="Your answers">

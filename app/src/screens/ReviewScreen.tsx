@@ -1,5 +1,6 @@
 import AppText from '../components/AppText';
 import Button from '../components/Button';
+import Footnote from '../components/Footnote';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
@@ -18,9 +19,7 @@ export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
 
   const footer = count > 0 && (
     <>
-      <AppText variant="small" tone="faint" align="center">
-        Reviews don’t count toward your weekly limit
-      </AppText>
+      <Footnote>Reviews don&apos;t count toward your weekly limit</Footnote>
       {setSize > 0 && (
         <Button
           label={`Review ${counted(setSize, 'question')}`}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import AppText from '../components/AppText';
 import Button from '../components/Button';
 import DataView from '../components/DataView';
+import Footnote from '../components/Footnote';
 import OfflineNotice from '../components/OfflineNotice';
 import LimitNotice from '../components/practice/LimitNotice';
 import SectionOption from '../components/practice/SectionOption';
@@ -32,9 +32,7 @@ export default function SectionPickerScreen({ navigation, route }: ScreenProps<'
   const footer = source.data && (!limit || chosen) && (
     <>
       {isLastOfWeek && !chosen?.isUnfinished && (
-        <AppText variant="small" tone="faint" align="center">
-          Starting uses this week’s one Section Practice
-        </AppText>
+        <Footnote>Starting uses this week&apos;s one Section Practice</Footnote>
       )}
       <Button
         label={startLabel(chosen)}

@@ -4,7 +4,7 @@ import Button from '../components/Button';
 import DrawWait from '../components/question/DrawWait';
 import QuestionPage from '../components/question/QuestionPage';
 import SetProgress from '../components/question/SetProgress';
-import ScoreRing from '../components/results/ScoreRing';
+import ScoreRing from '../components/ScoreRing';
 import Screen from '../components/Screen';
 import Stack from '../components/Stack';
 import TopBar from '../components/TopBar';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import HeldTrialCard from '../components/account/HeldTrialCard';
 import ProviderButtons from '../components/account/ProviderButtons';
 import Wordmark from '../components/account/Wordmark';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import CertificationSearch from '../components/catalog/CertificationSearch';
-import HeldTrialCard from '../components/practice/HeldTrialCard';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import Stack from '../components/Stack';

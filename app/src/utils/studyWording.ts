@@ -1,6 +1,4 @@
-import { REVIEW_PAGE_SIZE, type AttemptMode, type LocalDate } from '@certspar/core';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { REVIEW_PAGE_SIZE, type AttemptMode } from '@certspar/core';
 import type { Hue } from '../constants/theme';
 
 export const MODE_NAMES: Record<AttemptMode, string> = {
@@ -18,11 +16,6 @@ export const percentOf = (share: number) => Math.round(share * 100);
 export function accuracyHue(share: number): Hue {
   if (percentOf(share) >= 80) return 'right';
   return percentOf(share) >= 50 ? 'caution' : 'wrong';
-}
-
-/** `Monday, Jan 4`. */
-export function dayName(date: LocalDate): string {
-  return format(parseISO(date), 'EEEE, MMM d');
 }
 
 /** The server stops counting at a page. */

@@ -5,6 +5,7 @@ import { useMsUntil } from '../../hooks/useTicker';
 import type { Bout } from '../../store/battle/useBattleStore';
 import { roundVerdict } from '../../utils/battleWording';
 import AppText from '../AppText';
+import Footnote from '../Footnote';
 import Pill from '../Pill';
 import Choices from '../question/Choices';
 import Row from '../Row';
@@ -67,9 +68,7 @@ export default function OpenQuestion(props: Props) {
         correctIndex={bout.reveal?.correctIndex ?? null}
         onPick={onPick}
       />
-      <AppText variant="small" tone="faint" align="center" numberOfLines={compact ? undefined : 1}>
-        {hintFor(props)}
-      </AppText>
+      <Footnote numberOfLines={compact ? undefined : 1}>{hintFor(props)}</Footnote>
     </Stack>
   );
 }

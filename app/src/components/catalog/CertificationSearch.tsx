@@ -1,9 +1,8 @@
 import type { Certification } from '@certspar/core';
 import { useCertificationSearch } from '../../hooks/catalog/useCertificationSearch';
 import AppText from '../AppText';
-import Card from '../Card';
-import ListRow from '../ListRow';
 import PagedList from '../PagedList';
+import RowCard from '../RowCard';
 import SearchBox from '../SearchBox';
 import StateMessage from '../StateMessage';
 
@@ -33,13 +32,11 @@ export default function CertificationSearch({ query, onChangeQuery, onChoose }: 
         source={results}
         header={results.data && !query ? <AppText variant="label">Suggested</AppText> : undefined}
         renderItem={(certification) => (
-          <Card flush>
-            <ListRow
-              title={certification.name}
-              detail={describe(certification)}
-              onPress={() => onChoose(certification)}
-            />
-          </Card>
+          <RowCard
+            title={certification.name}
+            detail={describe(certification)}
+            onPress={() => onChoose(certification)}
+          />
         )}
         empty={
           <StateMessage

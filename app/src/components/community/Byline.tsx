@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useLearner } from '../../hooks/useLearner';
-import { sentAt } from '../../utils/sentAt';
+import { sentAt } from '../../utils/dateWording';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';

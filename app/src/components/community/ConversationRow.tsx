@@ -1,6 +1,6 @@
 import type { Conversation } from '@certspar/core';
 import { useLearner } from '../../hooks/useLearner';
-import { sentAt } from '../../utils/sentAt';
+import { sentAt } from '../../utils/dateWording';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';

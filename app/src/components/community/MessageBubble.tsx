@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useLearner } from '../../hooks/useLearner';
-import { sentAt } from '../../utils/sentAt';
+import { sentAt } from '../../utils/dateWording';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Stack from '../Stack';

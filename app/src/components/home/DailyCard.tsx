@@ -1,8 +1,7 @@
 import { extendStreak, type StudyOverview } from '@certspar/core';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../Button';
-import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import RowCard from '../RowCard';
 
 interface Props {
   overview: StudyOverview;
@@ -19,21 +18,19 @@ function describe(overview: StudyOverview): string {
 export default function DailyCard({ overview }: Props) {
   const navigation = useNavigation();
   return (
-    <RowGroup>
-      <ListRow
-        icon="sunny"
-        hue="caution"
-        title="Daily Question"
-        detail={describe(overview)}
-        trailing={
-          <Button
-            label={overview.dailyAnswer ? 'View' : 'Answer'}
-            kind="tinted"
-            compact
-            onPress={() => navigation.navigate('DailyQuestion')}
-          />
-        }
-      />
-    </RowGroup>
+    <RowCard
+      icon="sunny"
+      hue="caution"
+      title="Daily Question"
+      detail={describe(overview)}
+      trailing={
+        <Button
+          label={overview.dailyAnswer ? 'View' : 'Answer'}
+          kind="tinted"
+          compact
+          onPress={() => navigation.navigate('DailyQuestion')}
+        />
+      }
+    />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import type { StudyProgress } from '../../hooks/practice/useStudyProgress';
 import { useLearner } from '../../hooks/useLearner';
-import { dayName } from '../../utils/studyWording';
+import { dayName } from '../../utils/dateWording';
 import { counted, grouped } from '../../utils/wording';
 import AppText from '../AppText';
 import Button from '../Button';

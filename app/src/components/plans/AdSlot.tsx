@@ -1,9 +1,8 @@
 import { PLAN_ALLOWANCES } from '@certspar/core';
 import { useNavigation } from '@react-navigation/native';
 import { useLearner } from '../../hooks/useLearner';
-import ListRow from '../ListRow';
 import Pill from '../Pill';
-import RowGroup from '../RowGroup';
+import RowCard from '../RowCard';
 
 /** The app's one ad, which promotes its own plan. Only Results draws it. */
 export default function AdSlot() {
@@ -11,15 +10,13 @@ export default function AdSlot() {
   const { plan } = useLearner();
   if (!PLAN_ALLOWANCES[plan].hasAds) return null;
   return (
-    <RowGroup>
-      <ListRow
-        icon="infinite"
-        hue="caution"
-        title="Practise without limits"
-        detail="Standard has no weekly limit and no ads."
-        trailing={<Pill label="Ad" />}
-        onPress={() => navigation.navigate('Plans')}
-      />
-    </RowGroup>
+    <RowCard
+      icon="infinite"
+      hue="caution"
+      title="Practise without limits"
+      detail="Standard has no weekly limit and no ads."
+      trailing={<Pill label="Ad" />}
+      onPress={() => navigation.navigate('Plans')}
+    />
   );
 }

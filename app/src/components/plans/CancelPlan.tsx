@@ -1,9 +1,9 @@
 import { PLAN_NAMES, type Subscription } from '@certspar/core';
 import { useState } from 'react';
 import { useCancelRenewal } from '../../hooks/plans/usePlans';
+import { fullDate } from '../../utils/dateWording';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
-import { planDay } from './planWording';
 
 interface Props {
   subscription: Subscription;
@@ -24,7 +24,7 @@ export default function CancelPlan({ subscription: { plan, periodEndsAt } }: Pro
       {isAsking && (
         <ConfirmSheet
           title="Cancel your subscription?"
-          detail={`You keep ${PLAN_NAMES[plan]} until ${planDay(periodEndsAt)}, then return to Free. Your progress stays.`}
+          detail={`You keep ${PLAN_NAMES[plan]} until ${fullDate(periodEndsAt)}, then return to Free. Your progress stays.`}
           confirmLabel="Stop renewing"
           cancelLabel="Keep my plan"
           busy={isPending}

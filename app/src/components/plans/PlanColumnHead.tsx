@@ -2,7 +2,7 @@ import { formatMoney, PLAN_NAMES, pricePerDay, type Plan, type PlanPrice } from 
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
-import Icon from '../Icon';
+import RadioMark from '../RadioMark';
 import Stack from '../Stack';
 import Tappable from '../Tappable';
 import { priceWords } from './planWording';
@@ -35,10 +35,7 @@ export default function PlanColumnHead({ plan, price, isChosen, onChoose }: Prop
       onPress={() => onChoose(price)}
       style={[styles.cell, styles.choice, isChosen && styles.chosen]}
     >
-      <Icon
-        name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-        tone={isChosen ? 'accent' : 'faint'}
-      />
+      <RadioMark isChosen={isChosen} />
       {name}
       <AppText variant="question" {...ONE_LINE}>
         {formatMoney(price)}

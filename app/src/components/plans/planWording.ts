@@ -1,9 +1,7 @@
 import { formatMoney, type Membership, type PlanPrice } from '@certspar/core';
-import { format } from 'date-fns/format';
+import { fullDate } from '../../utils/dateWording';
 
 export const INTERVAL_NAMES = { month: 'Monthly', year: 'Yearly' } as const;
-
-export const planDay = (instant: string) => format(instant, 'd MMMM yyyy');
 
 export const priceWords = (price: PlanPrice) => `${formatMoney(price)} a ${price.interval}`;
 
@@ -11,7 +9,7 @@ export const priceWords = (price: PlanPrice) => `${formatMoney(price)} a ${price
 export function membershipNews({ plan, subscription }: Membership): string | null {
   if (!subscription) return null;
   const { isTrial, renewal, periodEndsAt } = subscription;
-  const day = planDay(periodEndsAt);
+  const day = fullDate(periodEndsAt);
   const reason = renewal === 'failed' ? 'A payment failed. ' : '';
   const subject = isTrial ? 'Your trial' : 'Your subscription';
   if (plan === 'free') return `${reason}${subject} ended on ${day}.`;

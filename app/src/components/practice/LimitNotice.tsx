@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/practice/useToday';
 import { useLearner } from '../../hooks/useLearner';
 import type { RootRoutes } from '../../navigation/types';
-import { dayName } from '../../utils/studyWording';
+import { dayName } from '../../utils/dateWording';
 import Button from '../Button';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';

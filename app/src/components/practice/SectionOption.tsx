@@ -5,9 +5,9 @@ import type { SectionChoice } from '../../hooks/practice/useSectionChoices';
 import { accuracyHue, percentOf } from '../../utils/studyWording';
 import AppText from '../AppText';
 import Card from '../Card';
-import Icon from '../Icon';
 import Meter from '../Meter';
 import Pill from '../Pill';
+import RadioMark from '../RadioMark';
 import Row from '../Row';
 import Stack from '../Stack';
 
@@ -23,11 +23,7 @@ export default function SectionOption({ section, isChosen, onChoose }: Props) {
   return (
     <Card role="radio" aria-checked={isChosen} onPress={onChoose} style={isChosen && styles.chosen}>
       <Row gap="md">
-        <Icon
-          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          tone={isChosen ? 'accent' : 'faint'}
-        />
+        <RadioMark isChosen={isChosen} />
         <Stack grow>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="small" tone="soft">

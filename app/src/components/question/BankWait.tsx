@@ -2,7 +2,6 @@ import type { BankStatus } from '@certspar/core';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
-import Button from '../Button';
 import Ring from '../Ring';
 import Stack from '../Stack';
 import StateMessage from '../StateMessage';
@@ -17,9 +16,13 @@ export default function BankWait({ status, onRetry }: Props) {
   const { state, needed, message } = status;
   if (state === 'unavailable') {
     return (
-      <StateMessage icon="hourglass" hue="caution" title="No questions yet" detail={message ?? ''}>
-        <Button label="Try again" kind="secondary" icon="refresh" onPress={onRetry} />
-      </StateMessage>
+      <StateMessage
+        icon="hourglass"
+        hue="caution"
+        title="No questions yet"
+        detail={message ?? ''}
+        onRetry={onRetry}
+      />
     );
   }
 

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
 import AppText from '../AppText';
 
 interface Props {
@@ -29,5 +30,5 @@ export default function Stem({ text }: Props) {
 
 const styles = StyleSheet.create({
   passage: { fontWeight: '500', lineHeight: 24 },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: { fontFamily: theme.codeFont },
 });

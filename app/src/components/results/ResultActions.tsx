@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
+import Footnote from '../Footnote';
 import Stack from '../Stack';
 
 interface Props {
@@ -32,9 +33,7 @@ export default function ResultActions({ missedCount, onRetry, onHome }: Props) {
     <Stack gap="sm">
       {missedCount > 0 && (
         <>
-          <AppText variant="small" tone="faint" align="center">
-            Retries don’t count toward your weekly limit
-          </AppText>
+          <Footnote>Retries don&apos;t count toward your weekly limit</Footnote>
           <Button label="Retry wrong only" icon="refresh" trailing={badge} onPress={onRetry} />
         </>
       )}

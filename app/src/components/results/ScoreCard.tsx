@@ -8,8 +8,8 @@ import Figure from '../Figure';
 import Icon from '../Icon';
 import Row from '../Row';
 import Rule from '../Rule';
+import ScoreRing from '../ScoreRing';
 import Stack from '../Stack';
-import ScoreRing from './ScoreRing';
 
 interface Props {
   score: { answered: number; correct: number; ms: number };

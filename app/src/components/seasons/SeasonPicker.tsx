@@ -5,9 +5,9 @@ import { useTimeLeft } from '../../hooks/seasons/useTimeLeft';
 import { SEASON_NAMES } from '../../utils/seasonWording';
 import { grouped } from '../../utils/wording';
 import AppText from '../AppText';
-import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Pill from '../Pill';
+import RadioMark from '../RadioMark';
 import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
 import Tappable from '../Tappable';
@@ -52,7 +52,7 @@ export default function SeasonPicker({ value, season, onChange }: Props) {
                 icon={icon}
                 title={SEASON_NAMES[choice]}
                 detail={detail}
-                trailing={choice === value ? <Icon name="checkmark" tone="accent" /> : undefined}
+                trailing={<RadioMark isChosen={choice === value} />}
                 onPress={() => {
                   onChange(choice);
                   setOpen(false);

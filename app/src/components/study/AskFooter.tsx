@@ -4,7 +4,7 @@ import type { DraftControl } from '../../hooks/useDraft';
 import { useLearner } from '../../hooks/useLearner';
 import { useOnline } from '../../hooks/useOnline';
 import Button from '../Button';
-import DraftComposer from '../community/DraftComposer';
+import DraftComposer from '../DraftComposer';
 import Notice from '../Notice';
 
 interface Props {
@@ -24,9 +24,9 @@ export default function AskFooter({ draft, questionsLeft }: Props) {
       <>
         <Notice
           hue="caution"
-          message={`You’ve used today’s ${cap} questions. More come tomorrow.`}
+          message={`You've used today's ${cap} questions. More come tomorrow.`}
         />
-        {plan !== 'standard' && <Button label="See plans" kind="secondary" onPress={seePlans} />}
+        {plan !== 'standard' && <Button label="See Plans" kind="secondary" onPress={seePlans} />}
       </>
     );
   }

@@ -1,5 +1,5 @@
-import AppText from '../AppText';
 import Button from '../Button';
+import Footnote from '../Footnote';
 import Row from '../Row';
 
 interface Props {
@@ -9,9 +9,7 @@ interface Props {
 export default function CardButtons({ onMark }: Props) {
   return (
     <>
-      <AppText variant="small" tone="faint" align="center">
-        Swipe right if you know it, left if you don’t
-      </AppText>
+      <Footnote>Swipe right if you know it, left if you don&apos;t</Footnote>
       <Row gap="md" align="stretch">
         <Button
           label="Unknown"

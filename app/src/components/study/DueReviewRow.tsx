@@ -1,6 +1,5 @@
 import type { DueReview } from '../../hooks/practice/useDueReviews';
-import Card from '../Card';
-import ListRow from '../ListRow';
+import RowCard from '../RowCard';
 
 interface Props {
   item: DueReview;
@@ -9,12 +8,10 @@ interface Props {
 export default function DueReviewRow({ item }: Props) {
   const record = item.stage === 0 ? 'Missed last time' : `${item.stage} right in a row`;
   return (
-    <Card flush>
-      <ListRow
-        title={item.question ? item.question.stem : item.term}
-        detail={`${record} · ${item.question?.sectionName ?? 'Flashcard'}`}
-        lines={2}
-      />
-    </Card>
+    <RowCard
+      title={item.question ? item.question.stem : item.term}
+      detail={`${record} · ${item.question?.sectionName ?? 'Flashcard'}`}
+      lines={2}
+    />
   );
 }

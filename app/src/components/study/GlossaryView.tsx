@@ -1,7 +1,6 @@
 import type { Glossary, GlossaryTerm } from '@certspar/core';
 import type { ReactNode } from 'react';
 import type { Loadable } from '../../hooks/useServerData';
-import Button from '../Button';
 import DataView from '../DataView';
 import Spinner from '../Spinner';
 import StateMessage from '../StateMessage';
@@ -21,14 +20,18 @@ export default function GlossaryView({ source, children }: Props) {
           <StateMessage
             icon="sparkles"
             title="Writing the glossary"
-            detail="AI is picking this exam’s key terms from its syllabus."
+            detail="AI is picking this exam's key terms from its syllabus."
           >
             <Spinner />
           </StateMessage>
         ) : (
-          <StateMessage icon="hourglass" hue="caution" title="No terms yet" detail={message ?? ''}>
-            <Button label="Try again" kind="secondary" icon="refresh" onPress={source.reload} />
-          </StateMessage>
+          <StateMessage
+            icon="hourglass"
+            hue="caution"
+            title="No terms yet"
+            detail={message ?? ''}
+            onRetry={source.reload}
+          />
         );
       }}
     </DataView>

@@ -1,7 +1,7 @@
-import type { DraftControl } from '../../hooks/useDraft';
-import { useOnline } from '../../hooks/useOnline';
-import Composer from '../Composer';
-import ErrorNotice from '../ErrorNotice';
+import type { DraftControl } from '../hooks/useDraft';
+import { useOnline } from '../hooks/useOnline';
+import Composer from './Composer';
+import ErrorNotice from './ErrorNotice';
 
 interface Props {
   draft: DraftControl;

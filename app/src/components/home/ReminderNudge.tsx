@@ -1,20 +1,17 @@
 import { useReminders } from '../../hooks/study/useReminders';
 import { useLearner } from '../../hooks/useLearner';
-import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import RowCard from '../RowCard';
 
 export default function ReminderNudge() {
   const { reminderTime } = useLearner();
   const reminders = useReminders();
   if (reminders.state !== 'off') return null;
   return (
-    <RowGroup>
-      <ListRow
-        icon="notifications"
-        title="Turn on reminders"
-        detail={`Get each day’s question at ${reminderTime}`}
-        onPress={reminders.turnOn}
-      />
-    </RowGroup>
+    <RowCard
+      icon="notifications"
+      title="Turn on reminders"
+      detail={`Get each day's question at ${reminderTime}`}
+      onPress={reminders.turnOn}
+    />
   );
 }

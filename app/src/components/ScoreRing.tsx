@@ -1,7 +1,7 @@
 import { accuracyOf } from '@certspar/core';
-import AppText from '../AppText';
-import Ring from '../Ring';
-import Stack from '../Stack';
+import AppText from './AppText';
+import Ring from './Ring';
+import Stack from './Stack';
 
 interface Props {
   score: { answered: number; correct: number };

@@ -1,8 +1,8 @@
-import { useStudyRecord } from '../../hooks/practice/useStudyRecord';
-import { useOnline } from '../../hooks/useOnline';
-import { counted } from '../../utils/wording';
-import Notice from '../Notice';
-import OfflineNotice from '../OfflineNotice';
+import { useStudyRecord } from '../hooks/practice/useStudyRecord';
+import { useOnline } from '../hooks/useOnline';
+import { counted } from '../utils/wording';
+import Notice from './Notice';
+import OfflineNotice from './OfflineNotice';
 
 interface Props {
   /** The server failed to answer, though the device has a connection. */

@@ -1,10 +1,10 @@
 import { accuracyOf, type SetScore } from '@certspar/core';
-import { accuracyHue, percentOf } from '../../utils/studyWording';
-import AppText from '../AppText';
-import Card from '../Card';
-import Meter from '../Meter';
-import Row from '../Row';
-import Stack from '../Stack';
+import { accuracyHue, percentOf } from '../utils/studyWording';
+import AppText from './AppText';
+import Card from './Card';
+import Meter from './Meter';
+import Row from './Row';
+import Stack from './Stack';
 
 interface Props {
   sections: SetScore['sections'];

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTrialStore } from '../../store/practice/useTrialStore';
-import ListRow from '../ListRow';
 import OfflineNotice from '../OfflineNotice';
-import RowGroup from '../RowGroup';
+import RowCard from '../RowCard';
 
 /** The way back into the trial that the device holds, which needs no connection. */
 export default function HeldTrialCard() {
@@ -12,14 +11,12 @@ export default function HeldTrialCard() {
 
   const { certId, certName, answers, questions } = trial;
   return (
-    <RowGroup>
-      <ListRow
-        icon="play"
-        title={answers.length < questions.length ? 'Continue your trial' : 'See your trial result'}
-        detail={`${certName} · ${answers.length} of ${questions.length} answered`}
-        lines={2}
-        onPress={() => navigation.navigate('Trial', { certId })}
-      />
-    </RowGroup>
+    <RowCard
+      icon="play"
+      title={answers.length < questions.length ? 'Continue your trial' : 'See your trial result'}
+      detail={`${certName} · ${answers.length} of ${questions.length} answered`}
+      lines={2}
+      onPress={() => navigation.navigate('Trial', { certId })}
+    />
   );
 }

@@ -1,0 +1,7 @@
+import type { TextProps } from 'react-native';
+import AppText from './AppText';
+
+/** A quiet, centred line, such as the one above a screen's main button. */
+export default function Footnote(props: TextProps) {
+  return <AppText variant="small" tone="faint" align="center" {...props} />;
+}
