@@ -4,6 +4,7 @@ import type { LanguageModel } from './ai/model';
 import type { BillingVerifier } from './billing/verifier';
 import type { CalendarClock } from './calendar';
 import type { Bus } from './db/bus';
+import type { DatabaseAccess } from './db/client';
 import type { Db } from './db/connection';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -29,4 +30,8 @@ export interface DataContext extends Pick<ServerParts, 'log' | 'clock'> {
 export interface Context extends ServerParts, DataContext {
   /** Aborts when the server begins to shut down, so that long work can stop. */
   closing: AbortSignal;
+}
+
+export function databaseAccessOf({ settings, log }: ServerParts): DatabaseAccess {
+  return { url: settings.DATABASE_URL, log, limitMs: settings.DATABASE_TIMEOUT_SECONDS * 1_000 };
 }

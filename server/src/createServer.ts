@@ -1,10 +1,10 @@
 import { setMaxListeners } from 'node:events';
-import type { Context, ServerParts } from './context';
+import { databaseAccessOf, type Context, type ServerParts } from './context';
 import { SetupError } from './errors';
 import { FEATURES } from './features';
 import type { Stop } from './features/feature';
 import { createApi, type Api } from './http/createApi';
-import { startJobRunner, type JobRunner } from './jobs/runner';
+import { startJobRunner } from './jobs/runner';
 import { openData } from './openData';
 import { SocketHub } from './realtime/hub';
 
@@ -20,7 +20,8 @@ export interface CertsparServer {
 
 export async function createServer(parts: ServerParts): Promise<CertsparServer> {
   const { settings } = parts;
-  const data = await openData(settings.DATABASE_URL, parts, settings.DATABASE_POOL_SIZE);
+  const { url, limitMs } = databaseAccessOf(parts);
+  const data = await openData(url, parts, settings.DATABASE_POOL_SIZE, limitMs);
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
   const context: Context = { ...parts, ...data.context, closing: shutdown.signal };
@@ -34,7 +35,6 @@ export async function createServer(parts: ServerParts): Promise<CertsparServer> 
   const realtimeStops = await Promise.all(
     FEATURES.map((feature) => feature.realtime?.(hub, context)),
   );
-  let jobRunner: JobRunner | undefined;
   let backgroundStops: Stop[] = [];
 
   async function close() {
@@ -42,24 +42,27 @@ export async function createServer(parts: ServerParts): Promise<CertsparServer> 
     shutdown.abort();
     await Promise.all(realtimeStops.map((stop) => stop?.()));
     hub.close();
-    await Promise.all([api.close(), jobRunner?.stop(), ...backgroundStops.map((stop) => stop())]);
+    await Promise.all([api.close(), ...backgroundStops.map((stop) => stop())]);
     await data.close();
   }
 
   async function listen() {
-    jobRunner = await startJobRunner(
-      context,
-      FEATURES.flatMap((feature) => feature.jobs ?? []),
-    );
-    backgroundStops = await Promise.all(
-      FEATURES.flatMap((feature) => feature.background?.(context) ?? []),
-    );
+    const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
+    backgroundStops = await Promise.all([
+      startJobRunner(context, jobs),
+      ...FEATURES.flatMap((feature) => feature.background?.(context) ?? []),
+    ]);
     try {
       return await api.listen({ host: settings.HOST, port: settings.PORT });
     } catch (error) {
       await close();
-      if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-      throw new SetupError(`Port ${settings.PORT} is in use. Set PORT to a free one.`);
+      const { syscall, code } = error as NodeJS.ErrnoException;
+      if (!syscall) throw error;
+      throw new SetupError(
+        code === 'EADDRINUSE'
+          ? `Port ${settings.PORT} is in use. Set PORT to a free one.`
+          : `Cannot listen on ${settings.HOST}:${settings.PORT} (${code}). Check HOST and PORT.`,
+      );
     }
   }
 

@@ -10,10 +10,12 @@ export async function openData(
   url: string,
   { log, clock }: Pick<DataContext, 'log' | 'clock'>,
   poolSize: number,
+  limitMs?: number,
 ): Promise<{ context: DataContext; close(): Promise<void> }> {
   await checkDatabase(url);
-  const db = connectDatabase(url, log, poolSize);
-  const bus = new Bus(url, db, log);
+  const access = { url, log, limitMs };
+  const db = connectDatabase(access, poolSize);
+  const bus = new Bus(access, db);
   const context = { db, bus, log, clock };
 
   async function close() {
@@ -22,7 +24,7 @@ export async function openData(
   }
 
   try {
-    await migrate(db, url, log);
+    await migrate(url, log);
     await loadBundledCatalog(context);
   } catch (error) {
     await close();

@@ -8,6 +8,11 @@ const count = z.coerce.number().int().positive();
 
 const commaList = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 
+const addressRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be an IP address or a range such as 10.0.0.0/8',
+);
+
 const json = z
   .string()
   .transform(parseJson)
@@ -21,13 +26,15 @@ export const databaseUrlSchema = z
 export const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   DATABASE_POOL_SIZE: count.default(10),
+  /** The longest that a caller waits for one statement. The app gives up after 12 s. */
+  DATABASE_TIMEOUT_SECONDS: count.max(3_600).default(8),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   AUTH_SECRET: z
     .string()
     .refine(
-      (secret) => secret.length >= 32 && new Set(secret).size >= 10,
-      'must be 32 or more random characters, such as the output of `openssl rand -hex 32`',
+      (secret) => /^\S{32,}$/.test(secret) && new Set(secret).size >= 10,
+      'must be 32 or more random characters without spaces, such as the output of `openssl rand -hex 32`',
     ),
   ACCESS_TOKEN_SECONDS: count.default(3_600),
   REFRESH_TOKEN_DAYS: count.default(90),
@@ -35,7 +42,7 @@ export const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
   CORS_ORIGINS: commaList.default([]),
-  TRUSTED_PROXIES: commaList.default([]),
+  TRUSTED_PROXIES: commaList.pipe(z.array(addressRange)).default([]),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   JOB_CONCURRENCY: count.default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

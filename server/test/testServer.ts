@@ -21,6 +21,7 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
   const settings = readSettings(settingsSchema, {
     DATABASE_URL: database?.url,
     DATABASE_POOL_SIZE: '6',
+    DATABASE_TIMEOUT_SECONDS: '60',
     PORT: '0',
     AUTH_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.url,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { certIdSchema } from '../catalog/schemas';
 import type { LocalDate } from '../common/dates';
 import { boundedText, idSchema, instantSchema, localDateSchema } from '../common/schemas';
+import { foldForSearch } from '../common/text';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, tries: 5, resendSeconds: 30 } as const;
 
@@ -52,8 +53,19 @@ export type Person = z.infer<typeof personSchema>;
 /** Stands in other people's history for someone who deleted their account. */
 export const DELETED_USER_NAME = 'Deleted user';
 
+const INVISIBLE =
+  /[\0-\x1f\x7f-\x9f\xad\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|[\ufe00-\ufe0f]/g;
+
+/** A name must show something, and must not pass for someone who has left. */
+function canBeName(text: string): boolean {
+  const shown = foldForSearch(text.replace(INVISIBLE, ''));
+  return shown !== '' && shown !== foldForSearch(DELETED_USER_NAME);
+}
+
 export const profileSchema = z.object({
-  displayName: boundedText(2, 20).regex(/^[^\n\t\u2028\u2029]*$/, 'Keep your name on one line.'),
+  displayName: boundedText(2, 20)
+    .regex(/^[^\n\t\u2028\u2029]*$/, 'Keep your name on one line.')
+    .refine(canBeName, 'Choose another name.'),
   targetCertId: certIdSchema,
   examDate: localDateSchema.nullable(),
   reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 19:00.'),

@@ -9,6 +9,7 @@ import {
   withoutBlanks,
   type Environment,
 } from '@certspar/server/settings';
+import { DEV_SECRET } from '@certspar/server/test/devSecret';
 import { startMailbox, type ReceivedLetter } from '@certspar/server/test/mailbox';
 import { createLocalBilling } from './billing/localBilling';
 import { prepareDevDatabase } from './devDatabase';
@@ -23,8 +24,12 @@ import { SettableClock } from './settableClock';
 import { startSparringPartner } from './sparring/partner';
 import { seedTestLogins } from './testLogins';
 
+// Anyone can read this secret, so it is one that a release refuses.
+const devSettingsSchema = settingsSchema.extend({
+  AUTH_SECRET: settingsSchema.shape.AUTH_SECRET.default(DEV_SECRET),
+});
+
 const DEV_DEFAULTS = {
-  AUTH_SECRET: 'for development only, never for a release',
   MAIL_FROM: 'Certspar <hello@certspar.test>',
   CORS_ORIGINS: 'http://localhost:8081,http://127.0.0.1:8081',
   LOG_LEVEL: 'warn',
@@ -48,7 +53,7 @@ export async function startDevServer(variables: Environment, options: DevServerO
   const mailbox = await startMailbox(onLetter);
   const identity = await startIdentityProvider(environment.HOST ?? '127.0.0.1', publicHost);
   const hasRealModel = Boolean(environment.AI_BASE_URL);
-  const settings = readSettings(settingsSchema, {
+  const settings = readSettings(devSettingsSchema, {
     ...(!hasRealModel && STAND_IN_LIMITS),
     ...environment,
     DATABASE_URL: databaseUrl,

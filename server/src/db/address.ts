@@ -1,9 +1,6 @@
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
-import pg from 'pg';
 import { SetupError } from '../errors';
-
-export const CONNECT_LIMIT_MS = 5_000;
+import { clientConfig, DatabaseClient } from './client';
 
 /** The database that a checkout uses until DATABASE_URL names another. */
 export const LOCAL_DATABASE_NAME = 'certspar_dev';
@@ -12,19 +9,16 @@ const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 /** The address that `psql NAME` would use: the PG variables, or else the local socket. */
 export function localDatabaseUrl(name: string): string {
-  const { PGHOST, PGPORT: port = '5432', PGUSER: user = userInfo().username } = process.env;
+  const { PGHOST, PGPORT: port = '5432' } = process.env;
   const socketFolder = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`));
   const host = encodeURIComponent(PGHOST ?? socketFolder ?? 'localhost');
-  return `postgres://${encodeURIComponent(user)}@${host}:${port}/${name}`;
+  return `postgres://${host}:${port}/${name}`;
 }
 
 /** Turns an unreachable server or a refused login into a message that says what to set. */
 export async function checkDatabase(url: string): Promise<void> {
   try {
-    const client = new pg.Client({
-      connectionString: url,
-      connectionTimeoutMillis: CONNECT_LIMIT_MS,
-    });
+    const client = new DatabaseClient(clientConfig({ url }));
     await client.connect().finally(() => client.end());
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;

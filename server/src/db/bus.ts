@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { CONNECT_LIMIT_MS } from './address';
+import { clientConfig, DatabaseClient, type DatabaseAccess } from './client';
 import type { Db } from './connection';
 
 /** A channel's name, typed with what it carries. */
@@ -18,15 +18,17 @@ const RECONNECT_MS = 500;
 export class Bus {
   private readonly subscribers = new Map<string, Subscriber<never>[]>();
   private readonly gapListeners: Subscriber<undefined>[] = [];
+  private readonly log: Logger;
   private connection?: Promise<pg.Client | undefined>;
-  private reconnectTimer?: NodeJS.Timeout;
+  private nextLook?: NodeJS.Timeout;
   private closed = false;
 
   constructor(
-    private readonly url: string,
+    private readonly access: DatabaseAccess,
     private readonly db: Db,
-    private readonly log: Logger,
-  ) {}
+  ) {
+    this.log = access.log;
+  }
 
   /**
    * Reaches every instance, this one too. Call it after the commit: a NOTIFY inside a writing
@@ -53,16 +55,12 @@ export class Bus {
 
   async close(): Promise<void> {
     this.closed = true;
-    clearTimeout(this.reconnectTimer);
+    clearTimeout(this.nextLook);
     await (await this.connection)?.end();
   }
 
   private async connect(): Promise<pg.Client | undefined> {
-    const client = new pg.Client({
-      connectionString: this.url,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_LIMIT_MS,
-    });
+    const client = new DatabaseClient(clientConfig(this.access));
     client.on('error', (error) => this.log.warn({ err: error }, 'bus connection lost'));
     client.on('end', () => this.reconnectSoon());
     client.on('notification', ({ channel, payload = 'null' }) => {
@@ -76,23 +74,31 @@ export class Bus {
     );
   }
 
+  /** It repeats itself, since a connection that only listens would never learn that it is dead. */
   private async listen(client: pg.Client | undefined): Promise<pg.Client | undefined> {
+    if (!client) return undefined;
     const names = [...this.subscribers.keys()].map(pg.escapeIdentifier);
-    // A failure here means a broken connection, whose end starts the next try.
-    return client?.query(names.map((name) => `listen ${name}`).join(';')).then(
-      () => client,
-      () => undefined,
-    );
+    try {
+      await client.query(names.map((name) => `listen ${name}`).join(';'));
+    } catch {
+      // Its end starts the next try.
+      return void client.end();
+    }
+    if (this.access.limitMs) this.lookAfter(this.access.limitMs, () => this.listen(client));
+    return client;
   }
 
   private reconnectSoon(): void {
-    if (this.closed) return;
-    clearTimeout(this.reconnectTimer);
-    this.reconnectTimer = setTimeout(async () => {
+    this.lookAfter(RECONNECT_MS, async () => {
       this.connection = this.connect().then((client) => this.listen(client));
       if (!(await this.connection)) return;
       for (const listener of this.gapListeners) void this.deliver(() => listener(undefined));
-    }, RECONNECT_MS);
+    });
+  }
+
+  private lookAfter(ms: number, look: () => Promise<unknown>): void {
+    clearTimeout(this.nextLook);
+    if (!this.closed) this.nextLook = setTimeout(look, ms);
   }
 
   private async deliver(call: () => Promise<void> | void): Promise<void> {

@@ -1,7 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import type { Logger } from 'pino';
-import { CONNECT_LIMIT_MS } from './address';
+import { clientConfig, DatabaseClient, type DatabaseAccess } from './client';
 import { withPreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
@@ -13,13 +12,12 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(url: string, log: Logger, size: number): pg.Pool {
+export function createPool({ log, ...access }: DatabaseAccess, size: number): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...clientConfig(access),
+    Client: DatabaseClient,
     max: size,
     types,
-    keepAlive: true,
-    connectionTimeoutMillis: CONNECT_LIMIT_MS,
     // A frozen instance must not hold its row locks for long.
     idle_in_transaction_session_timeout: 10_000,
   });
@@ -30,9 +28,9 @@ export function createPool(url: string, log: Logger, size: number): pg.Pool {
   return pool;
 }
 
-export function connectDatabase(url: string, log: Logger, poolSize: number): Db {
+export function connectDatabase(access: DatabaseAccess, poolSize: number): Db {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(createPool(url, log, poolSize)) }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(createPool(access, poolSize)) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -5,6 +5,10 @@ import type pg from 'pg';
 const MOST_STATEMENTS = 500;
 const MOST_PARAMETERS = 32;
 
+// These would repeat on the same connection for good: a newer release has changed a table under a
+// prepared statement, or a failover has left it on a server that only reads.
+const SPOILING_CODES = ['0A000', '25006'];
+
 /** Names each distinct statement, so that PostgreSQL plans it once a connection, not once a call. */
 export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>();
@@ -20,13 +24,18 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      // Text without parameters may hold several statements, which cannot be prepared.
-      const query = (text: string, values: unknown[]) =>
-        values.length === 0
-          ? client.query(text)
-          : client.query({ name: nameOf(text, values.length), text, values });
+      let isSpoilt = false;
+      function noteFailure(error: pg.DatabaseError): never {
+        isSpoilt ||= SPOILING_CODES.includes(error.code ?? '');
+        throw error;
+      }
+      function query(text: string, values: unknown[]) {
+        // Text without parameters may hold several statements, which cannot be prepared.
+        const name = values.length > 0 ? nameOf(text, values.length) : undefined;
+        return client.query({ name, text, values }).catch(noteFailure);
+      }
       // The type also has a form of `query` for cursors, which nothing here opens.
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+      return { query, release: () => client.release(isSpoilt) } as unknown as PostgresPoolClient;
     },
   };
 }

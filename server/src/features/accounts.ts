@@ -1,3 +1,4 @@
+import { watchSessions } from '../realtime/sessionWatch';
 import { authRoutes } from '../routes/auth';
 import { profileRoutes } from '../routes/profile';
 import { pruneCredentials } from '../services/accounts/sessions';
@@ -6,4 +7,5 @@ import type { Feature } from './feature';
 export const accounts: Feature = {
   routes: [authRoutes, profileRoutes],
   jobs: [{ name: 'prune_credentials', schedule: 'hourly', run: pruneCredentials }],
+  realtime: watchSessions,
 };

@@ -46,6 +46,16 @@ function replySerializer({ schema }: { schema: ZodType }) {
   };
 }
 
+/** Many clients call every request JSON, even one that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parse(request, text, done)),
+  );
+}
+
 export async function createApi(context: Context): Promise<Api> {
   const { CORS_ORIGINS, TRUSTED_PROXIES } = context.settings;
   const api = Fastify({
@@ -58,6 +68,7 @@ export async function createApi(context: Context): Promise<Api> {
     frameworkErrors: sendRefusal,
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJson(api);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(replySerializer);
   api.setErrorHandler(sendRefusal);

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { notFound, rateLimited, unauthorized } from '../errors';
 import { toRefusal } from '../refusals';
-import { bearerToken, identify, SESSIONS_ENDED } from '../services/accounts/sessions';
+import { bearerToken, identify } from '../services/accounts/sessions';
 
 interface SocketData {
   userId: string;
@@ -51,30 +51,28 @@ export class SocketHub {
       maxHttpBufferSize: EVENT_LIMIT_BYTES,
       cors: { origin: context.settings.CORS_ORIGINS },
     });
-    const watchingSessions = context.bus.subscribe(SESSIONS_ENDED, ({ userId, sessionId }) => {
-      for (const socket of this.socketsOf(userId)) {
-        if (!sessionId || socket.data.sessionId === sessionId) socket.disconnect(true);
-      }
-    });
+
     const greetedAt = new WeakMap<object, number>();
     this.io.engine.on('connection', (line: object) => greetedAt.set(line, performance.now()));
     this.io.use((socket, next) => {
       const handshakeMs = performance.now() - (greetedAt.get(socket.conn) ?? 0);
-      watchingSessions
-        .then(() => this.admit(socket, handshakeMs))
-        .then(
-          () => next(),
-          (error: unknown) => {
-            const { code, message } = toRefusal(error, context.log);
-            next(Object.assign(new Error(message), { data: { code } }));
-          },
-        );
+      this.admit(socket, handshakeMs).then(
+        () => next(),
+        (error: unknown) => {
+          const { code, message } = toRefusal(error, context.log);
+          next(Object.assign(new Error(message), { data: { code } }));
+        },
+      );
     });
     this.io.on('connection', (socket) => this.welcome(socket));
   }
 
   get eventNames(): string[] {
     return [...this.rules.keys()];
+  }
+
+  schemaOf(event: string): z.ZodType | undefined {
+    return this.rules.get(event)?.schema;
   }
 
   on<Payload>(event: string, rule: EventRule<Payload>): void {

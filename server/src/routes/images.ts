@@ -1,18 +1,13 @@
 import { idParamsSchema, uploadedImageSchema, userSchema } from '@certspar/core';
-import { z } from 'zod';
 import { learnerOf } from '../http/access';
 import type { Routes } from '../http/createApi';
+import { fileBody } from '../http/fileBody';
 import { changeAvatar, readImage, saveUpload } from '../services/community/images';
 import { UPLOAD_LIMIT_BYTES } from '../services/community/reencode';
 
 const config = { access: 'learner', perMinute: 20 } as const;
 const uploading = { config, bodyLimit: UPLOAD_LIMIT_BYTES };
-const photoBody = {
-  consumes: ['image/jpeg', 'image/png', 'image/webp'],
-  body: z
-    .custom<Buffer>(Buffer.isBuffer, "Send the photo's bytes as the body.")
-    .meta({ type: 'string', format: 'binary' }),
-};
+const photoBody = fileBody(['image/jpeg', 'image/png', 'image/webp']);
 
 export const imageRoutes: Routes = (api, context) => {
   // A file is judged by its bytes, whatever type it claims.

@@ -1,7 +1,7 @@
 import { catalogFormatSchema, catalogReportSchema, certIdSchema } from '@certspar/core';
 import { z } from 'zod';
-import { invalidInput } from '../errors';
 import type { Routes } from '../http/createApi';
+import { fileBody } from '../http/fileBody';
 import { exportCatalog, importCatalog } from '../services/catalog/transfer';
 
 const MEDIA_TYPES = { csv: 'text/csv', jsonl: 'application/x-ndjson' };
@@ -21,13 +21,13 @@ export const operatorCatalogFileRoutes: Routes = (api, context) => {
       bodyLimit: FILE_LIMIT_BYTES,
       schema: {
         summary: `Import the body, all or nothing. Send it as ${mediaTypes.join(' or ')}`,
+        ...fileBody(mediaTypes),
         // Strict, since a misspelt dry run would be a real one.
         querystring: z.strictObject({ dryRun: z.stringbool().default(false) }),
         response: { 200: catalogReportSchema },
       },
     },
     ({ body, mediaType, query }) => {
-      if (!Buffer.isBuffer(body)) throw invalidInput('Send the file as the body of the request.');
       const format = mediaType === MEDIA_TYPES.csv ? 'csv' : 'jsonl';
       return importCatalog(context, body, { format, ...query });
     },

@@ -44,3 +44,10 @@ export async function deleteSessionTokens(db: Db, step: SessionStep): Promise<vo
 export async function deleteExpiredTokens(db: Db): Promise<void> {
   await db.deleteFrom('authTokens').where('expiresAt', '<', new Date()).execute();
 }
+
+export async function listOpenSessionIds(db: Db, userIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ sessionId: string }>`
+    select distinct session_id from auth_tokens
+    where user_id = any (${userIds}) and expires_at > now()`.execute(db);
+  return rows.map(({ sessionId }) => sessionId);
+}

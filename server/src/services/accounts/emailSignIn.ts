@@ -11,6 +11,7 @@ import {
   tryCode,
 } from '../../db/queries/signInCodes';
 import { rateLimited, Refusal } from '../../errors';
+import { isUnknownMailbox } from '../../mail/mailer';
 import { signInLetter } from '../../mail/signInLetter';
 import { keyedHash } from '../keyedHash';
 import { enrol } from './profile';
@@ -44,6 +45,13 @@ export async function sendSignInCode(context: Context, email: string): Promise<v
     // The mail server's own words may repeat the address.
     context.log.error({ code: (error as NodeJS.ErrnoException).code }, 'sign-in code not sent');
     await deleteCode(context.db, codeId);
+    if (isUnknownMailbox(error)) {
+      throw new Refusal(
+        400,
+        'undeliverable',
+        'We could not deliver to that address. Check it, or use another.',
+      );
+    }
     throw new Refusal(503, 'mail_unavailable', 'We could not send the code. Try again shortly.');
   }
 }

@@ -1,5 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { examDateProblem, profileSchema, type ProfileChange, type User } from '@certspar/core';
+import {
+  examDateProblem,
+  liveStreak,
+  profileSchema,
+  type ProfileChange,
+  type User,
+} from '@certspar/core';
 import { isTimezone, localDateIn } from '../../calendar';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
@@ -29,6 +35,7 @@ export async function describeUser({ db, clock }: DataContext, learner: Learner)
   const target = shown.targetCertId ? await findCertification(db, shown.targetCertId) : undefined;
   return {
     ...shown,
+    streak: liveStreak(learner, localDateIn(learner.timezone, clock.now())),
     targetCertName: target?.name ?? null,
     trialEndsAt: trialEndsAt?.toISOString() ?? null,
     createdAt: createdAt.toISOString(),

@@ -12,6 +12,7 @@ import {
   findRefreshToken,
   findTokenHolder,
   insertTokens,
+  listOpenSessionIds,
   type SessionStep,
 } from '../../db/queries/tokens';
 import type { Learner } from '../../db/tables/accounts';
@@ -99,6 +100,10 @@ export async function closeSession({ db, bus }: DataContext, refreshToken: strin
     return { userId: step.userId, sessionId: step.sessionId };
   });
   if (ended) await bus.publish(SESSIONS_ENDED, ended);
+}
+
+export async function openSessionsOf({ db }: DataContext, userIds: string[]): Promise<Set<string>> {
+  return new Set(userIds.length > 0 ? await listOpenSessionIds(db, userIds) : []);
 }
 
 export async function pruneCredentials({ db }: DataContext): Promise<void> {

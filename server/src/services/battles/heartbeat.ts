@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Outage, OutageLookup } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
-import type { Context } from '../../context';
+import { databaseAccessOf, type Context } from '../../context';
 import { connectDatabase, type Db } from '../../db/connection';
 import { beatHeart, type InstanceRow } from '../../db/queries/instances';
 import { Refusal } from '../../errors';
@@ -29,7 +29,7 @@ export class Heartbeat {
   private beating?: Promise<void>;
 
   constructor(private readonly context: Context) {
-    this.db = connectDatabase(context.settings.DATABASE_URL, context.log, 1);
+    this.db = connectDatabase(databaseAccessOf(context), 1);
     this.timer = setInterval(() => logFailure(context, this.beat()), BEAT_MS);
   }
 

@@ -4,7 +4,6 @@ import { isDatabaseOutage } from '../../db/outage';
 
 const PATIENCE_MS = 5_000;
 const PAUSE_MS = 100;
-const DEADLOCK = '40P01';
 
 /** Repeats work that is safe to repeat through a short loss of the database. */
 export async function persistently<Result>(
@@ -16,8 +15,7 @@ export async function persistently<Result>(
     try {
       return await work();
     } catch (error) {
-      const mayPass = isDatabaseOutage(error) || (error as { code?: string }).code === DEADLOCK;
-      if (!mayPass || closing.aborted || performance.now() > giveUpAt) throw error;
+      if (!isDatabaseOutage(error) || closing.aborted || performance.now() > giveUpAt) throw error;
       await sleep(PAUSE_MS);
     }
   }

@@ -21,6 +21,7 @@ import { finishAnsweredSets, saveDeviceSets } from './deviceSets';
 import { markAttempt, readAttempts } from './marking';
 import { findOverview } from './overview';
 import { updateStreak } from './streaks';
+import { withTheirSets } from './unnamedSets';
 
 /** Saves new answers as if they had come in the order in which they were given. */
 async function weaveIn(db: Db, userId: string, rows: AttemptRow[], earlier: SavedAttempt[]) {
@@ -47,7 +48,8 @@ async function saveBatch(transaction: Db, userId: string, batch: AttemptBatch, n
   const arrival = { now, timezone: holder.timezone };
   await saveDeviceSets(transaction, userId, batch.sessions, arrival);
 
-  const { attempts, rejected } = readAttempts(batch.attempts);
+  const { attempts: sent, rejected } = readAttempts(batch.attempts);
+  const attempts = await withTheirSets(transaction, userId, sent);
   const facts = await findMarkingFacts(transaction, userId, attempts);
   const questions = new Map(facts.questions.map((question) => [question.id, question]));
   const sets = new Map(facts.sets.map((set) => [set.id, set]));

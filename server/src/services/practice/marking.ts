@@ -29,7 +29,9 @@ export function readAttempts(items: readonly unknown[]) {
     if (data && !attempts.has(data.id)) attempts.set(data.id, data);
     if (!error) continue;
     const id = anyIdSchema.safeParse(item).data?.id ?? null;
-    const faults = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+    const faults = error.issues.map(
+      ({ path, message }) => `${path.join('.') || 'attempt'}: ${message}`,
+    );
     rejected.push({ id, code: 'invalid_input', message: faults.join('; ') });
   }
   return { attempts: [...attempts.values()], rejected };

@@ -29,7 +29,8 @@ interface Subject {
 
 /** For the transaction that finishes a set, which therefore never waits for the model. */
 export function queueDiagnosis(db: Db, { userId, certId }: Subject): Promise<void> {
-  const options = { key: `${DIAGNOSE_JOB} ${userId} ${certId}`, priority: 10, maxAttempts: 3 };
+  const key = `${DIAGNOSE_JOB} ${userId} ${certId}`;
+  const options = { key, userId, priority: 10, maxAttempts: 3 };
   return enqueueJob(db, DIAGNOSE_JOB, { userId, certId }, options);
 }
 

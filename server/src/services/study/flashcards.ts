@@ -2,7 +2,7 @@ import { stateAfterMark, type CardMark, type CardState, type Flashcard } from '@
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
 import { listCardTerms, saveCardStates } from '../../db/queries/cardStates';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import type { Learner } from '../../db/tables/accounts';
 import { placeInTime } from '../practice/marking';
 
@@ -21,8 +21,7 @@ export function recordCardMarks(context: DataContext, learner: Learner, marks: C
       return { ...mark, answeredAt: at, answeredOn: on };
     });
 
-  return context.db.transaction().execute(async (db) => {
-    await takeTurn(db, `flashcards ${learner.id}`);
+  return inTurn(context.db, `flashcards ${learner.id}`, async (db) => {
     const terms = await listCardTerms(db, learner.id, { ids: marks.map(({ termId }) => termId) });
     const cards = terms.flatMap(({ term, state }): Flashcard[] => {
       const after = placed

@@ -2,7 +2,7 @@ import { aiQuestionsLeft, type AiThread, type AskRequest } from '@certspar/core'
 import type { Inquiry } from '../../ai/tasks/answerLearner';
 import type { DataContext } from '../../context';
 import { findThreadFacts, insertExchange } from '../../db/queries/aiExchanges';
-import { takeTurn } from '../../db/queries/locks';
+import { inTurn } from '../../db/queries/locks';
 import type { Learner } from '../../db/tables/accounts';
 import { Refusal } from '../../errors';
 import { learnerCalendar } from '../practice/today';
@@ -36,8 +36,7 @@ export function admitQuestion(
   questionId: string,
   { text, choiceIndex, clientId }: AskRequest,
 ) {
-  return context.db.transaction().execute(async (db) => {
-    await takeTurn(db, `ask ai ${learner.id}`);
+  return inTurn(context.db, `ask ai ${learner.id}`, async (db) => {
     const thread = await openThread({ ...context, db }, learner, questionId);
     const { now, today, question, exchanges, questionsLeft } = thread;
 

@@ -36,3 +36,10 @@ export async function selectMessageChanges(
     order by position`.execute(db);
   return rows;
 }
+
+/** A dump from another server can name transactions that this one has yet to reach. */
+export async function settleRestoredMessages(db: Db): Promise<void> {
+  await sql`
+    update messages set changed_in = '1'
+    where changed_in >= pg_snapshot_xmax(pg_current_snapshot())`.execute(db);
+}

@@ -1,0 +1,1 @@
+export const DEV_SECRET = 'for development only, never for a release';
