@@ -67,7 +67,7 @@ create table rejections (
   prompt_version text not null,
   created_at timestamptz not null default now()
 );
-create index on rejections (cert_id);
+create index on rejections (cert_id, kind, reason);
 
 -- By UTC day. A call is counted before it is made, so that the budget cannot be overdrawn.
 create table model_usage (

@@ -41,7 +41,8 @@ create table attempts (
   answered_on date not null,
   primary key (user_id, id)
 );
-create index on attempts (user_id, question_id);
+-- Finds one learner's answers to a question, and everyone's first answers without a sort.
+create index on attempts (question_id, user_id, answered_at) include (choice_index, correct);
 create index on attempts (user_id, mode, answered_at, id);
 create index on attempts (user_id, cert_id, answered_at, id) include (section_id, correct);
 
@@ -54,7 +55,8 @@ create table review_items (
   due_on date not null,
   primary key (user_id, question_id)
 );
-create index on review_items (user_id, due_on, question_id) include (cert_id);
+-- It holds every column, or the planner would fetch and sort a long backlog to give one page.
+create index on review_items (user_id, due_on, question_id) include (cert_id, stage, due_at);
 
 create table daily_questions (
   question_id uuid not null references questions,
@@ -65,24 +67,6 @@ create table daily_questions (
   primary key (question_id, date)
 );
 create unique index on daily_questions (cert_id, date) where not replaced;
-
-create index on questions (cert_id, id) where status = 'removed';
-
--- A question's lasting number within its certification, counted from 0.
-alter table questions add column slot integer not null;
-create unique index on questions (cert_id, slot);
-
-create function assign_question_slot() returns trigger language plpgsql as $$
-begin
-  perform pg_advisory_xact_lock(hashtextextended('question slots ' || new.cert_id, 0));
-  new.slot := coalesce(
-    (select slot + 1 from questions where cert_id = new.cert_id order by slot desc limit 1), 0
-  );
-  return new;
-end $$;
-
-create trigger question_slot before insert on questions
-for each row execute function assign_question_slot();
 
 -- The triggers below keep these three summaries of attempts, so that no read has to count them.
 

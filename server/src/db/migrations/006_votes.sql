@@ -10,6 +10,7 @@ create table votes (
 );
 create index on votes (question_id);
 create index on votes (user_id, question_id) where value = 'bad';
+create index on questions (bad_votes) where bad_votes > 0 and status = 'active';
 
 -- Triggers keep the tallies, so that they also follow the votes that go with a deleted account.
 create function tally_vote() returns trigger language plpgsql as $$
@@ -51,6 +52,3 @@ create table removals (
   removed_at timestamptz not null
 );
 create index on removals (removed_at, question_id);
-
--- For the operator's view of how each question was answered.
-create index on attempts (question_id);

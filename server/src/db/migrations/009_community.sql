@@ -75,17 +75,23 @@ create table dm_members (
   peer_id uuid references users on delete set null,
   -- Drawn from dm_activity with each message, to order the list. Null before the first.
   activity bigint,
+  -- The peer's latest message, until it is read. It spares the unread total a look at every DM.
+  unread_position integer,
   primary key (conversation_id, user_id),
   unique (peer_id, user_id)
 );
 create index on dm_members (user_id, activity);
+create index on dm_members (user_id) where unread_position is not null;
 
 -- A certification's group is everyone who has it as their target.
+create view group_members as
+  select conversations.id as conversation_id, users.id as user_id
+  from users join conversations on conversations.cert_id = users.target_cert_id;
+
 create view conversation_members as
   select conversation_id, user_id, peer_id from dm_members
   union all
-  select conversations.id, users.id, null::uuid
-  from users join conversations on conversations.cert_id = users.target_cert_id;
+  select conversation_id, user_id, null::uuid from group_members;
 
 create table read_marks (
   user_id uuid not null references users on delete cascade,

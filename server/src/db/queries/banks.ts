@@ -23,18 +23,17 @@ export async function holdSyllabus(transaction: Db, certId: string): Promise<voi
 
 export function countByTopic(db: Db, certId: string) {
   return db
-    .selectFrom('questions')
-    .select(['sectionId', 'topic', sql<number>`count(*)`.as('count')])
-    .select(sql<number>`count(*) filter (where not battle_only)`.as('practiceCount'))
+    .selectFrom('bankTopics')
+    .select(['sectionId', 'topic', 'activeCount as count', 'practiceCount'])
     .where('certId', '=', certId)
-    .where('status', '=', 'active')
-    .groupBy(['sectionId', 'topic'])
+    .where('activeCount', '>', 0)
     .execute();
 }
 
 // A removed question counts as asked, unless its whole section left: its topic may have moved.
 const inCurrentSyllabus = (certId: string) =>
-  sql`cert_id = ${certId} and (select active from sections where id = section_id)`;
+  sql`cert_id = ${certId} and section_id = any (array(
+    select id from sections where cert_id = ${certId} and active))`;
 
 /** The questions and drafts that an item in one of these key groups could repeat. */
 export async function listPossibleRepeats(db: Db, certId: string, keyGroups: string[]) {

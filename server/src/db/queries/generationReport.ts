@@ -12,11 +12,11 @@ export async function listCoverage(db: Db, certId?: string) {
            sum(greatest(cardinality(topics), 1)) as topics,
            sum(covered)::integer as topics_covered
     from sections, lateral (
-      select count(*) as questions,
+      select coalesce(sum(active_count), 0) as questions,
              case when topics = '{}' then least(count(*), 1)
-                  else count(distinct topic) filter (where topic = any (topics)) end as covered
-      from questions
-      where cert_id = sections.cert_id and section_id = sections.id and status = 'active'
+                  else count(*) filter (where topic = any (topics)) end as covered
+      from bank_topics
+      where cert_id = sections.cert_id and section_id = sections.id and active_count > 0
     ) counted
     where active and ${certId ? within(certId) : sql`cert_id in (select cert_id from banks)`}
     group by 1, 2
@@ -28,7 +28,8 @@ export function countQuestionStages(db: Db, certId?: string) {
   return db
     .selectFrom('drafts')
     .select([
-      sql<number>`(select count(*) from questions where ${within(certId)})`.as('published'),
+      sql<number>`(select coalesce(sum(published), 0) from bank_topics
+                   where ${within(certId)})`.as('published'),
       sql<number>`count(*) filter (where awaits = 'room')`.as('held'),
       sql<number>`count(*) filter (where awaits <> 'room')`.as('unchecked'),
     ])

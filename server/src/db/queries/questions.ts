@@ -28,8 +28,7 @@ export async function findBankVersion(db: Db, certId: string): Promise<number> {
 export function listBankEntries(db: Db, certId: string) {
   return db
     .selectFrom('questions')
-    .select(['id', 'sectionId', 'short', 'battleOnly'])
-    .select(sql<number>`slot`.as('slot'))
+    .select(['id', 'sectionId', 'short', 'battleOnly', 'slot'])
     .select(sql<number>`length(stem) + length(array_to_string(choices, ''))`.as('length'))
     .where('certId', '=', certId)
     .where('status', '=', 'active')
@@ -44,7 +43,7 @@ export async function listOldestPracticeIds(db: Db, certId: string, count: numbe
     .where('certId', '=', certId)
     .where('status', '=', 'active')
     .where('battleOnly', '=', false)
-    .orderBy(sql`slot`)
+    .orderBy('slot')
     .limit(count)
     .execute();
   return rows.map(({ id }) => id);

@@ -13,8 +13,7 @@ const lockedQuestions = (transaction: Db) =>
 
 export function lockDislikedQuestions(transaction: Db) {
   return lockedQuestions(transaction)
-    .where('status', '=', 'active')
-    .where('badVotes', '>=', REMOVAL_BAD_VOTES)
+    .where(sql<boolean>`status = 'active' and bad_votes >= ${sql.lit(REMOVAL_BAD_VOTES)}`)
     .execute();
 }
 

@@ -34,7 +34,7 @@ export interface CommunityTables {
     createdAt: Generated<Date>;
   };
   conversations: { id: Generated<string>; certId: string | null; lastPosition: Generated<number> };
-  dmMembers: Member & { activity: number | null };
+  dmMembers: Member & { activity: number | null; unreadPosition: number | null };
   /** A view. */
   conversationMembers: Member;
   readMarks: { userId: string; conversationId: string; position: number };

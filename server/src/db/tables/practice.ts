@@ -12,6 +12,7 @@ export interface PracticeTables {
     startedAt: Date;
     startedOn: LocalDate;
     finishedAt: Date | null;
+    turn: number | null;
   };
   attempts: {
     userId: string;

@@ -1,10 +1,11 @@
-import type { BankTally, Question } from '@certspar/core';
+import type { BankTally, Question, Slot } from '@certspar/core';
 import type { Generated } from 'kysely';
 
 export interface QuestionTables {
   questions: {
     id: Generated<string>;
     certId: string;
+    slot: Generated<number>;
     sectionId: string;
     topic: string;
     stem: string;
@@ -25,8 +26,9 @@ export interface QuestionTables {
     syllabusVersion: string | null;
     createdAt: Generated<Date>;
   };
-  /** Written only by the triggers on questions. A bank with no questions yet has no row. */
+  /** These two are written only by the triggers on questions. An empty bank has no rows. */
   banks: BankTally & { certId: string; version: number; practiceCount: number; peakCount: number };
+  bankTopics: BankTally & Slot & { certId: string; published: number; practiceCount: number };
   glossaryTerms: {
     id: Generated<string>;
     certId: string;

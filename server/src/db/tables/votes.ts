@@ -1,4 +1,4 @@
-import type { VoteReason, VoteValue } from '@certspar/core';
+import type { RemovalCause, VoteReason, VoteValue } from '@certspar/core';
 import type { Generated } from 'kysely';
 
 export interface VoteTables {
@@ -9,5 +9,5 @@ export interface VoteTables {
     reason: VoteReason | null;
     overruled: Generated<boolean>;
   };
-  removals: { questionId: string; cause: 'votes' | 'operator' | 'syllabus'; removedAt: Date };
+  removals: { questionId: string; cause: RemovalCause; removedAt: Date };
 }

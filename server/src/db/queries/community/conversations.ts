@@ -1,6 +1,7 @@
 import { DELETED_USER_NAME, UNREAD_WINDOW, type Conversation } from '@certspar/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../connection';
+import type { CommunityTables } from '../../tables/community';
 import { messagesVisibleTo } from './messages';
 import { hasBlocked, personOf } from './people';
 import { newestFirst, type Slice } from './slice';
@@ -33,20 +34,18 @@ const describe = (viewerId: string, members: RawBuilder<unknown>) => sql`
   join conversations on conversations.id = member.conversation_id
   left join lateral ${personOf(sql`member.peer_id`)} as other (peer) on true`;
 
-async function findOne(db: Db, viewerId: string, id: string | RawBuilder<unknown>) {
+export async function findConversation(db: Db, viewerId: string, id: string | RawBuilder<unknown>) {
   const member = sql`
     select * from conversation_members where user_id = ${viewerId} and conversation_id = ${id}`;
   const { rows } = await describe(viewerId, member).$castTo<Conversation>().execute(db);
   return rows[0];
 }
 
-export const findConversation = (db: Db, viewerId: string, id: string) => findOne(db, viewerId, id);
-
 export const findGroup = (db: Db, viewerId: string, certId: string) =>
-  findOne(db, viewerId, sql`(select id from conversations where cert_id = ${certId})`);
+  findConversation(db, viewerId, sql`(select id from conversations where cert_id = ${certId})`);
 
 export const findDm = (db: Db, viewerId: string, peerId: string) =>
-  findOne(
+  findConversation(
     db,
     viewerId,
     sql`(select conversation_id from dm_members where user_id = ${viewerId} and peer_id = ${peerId})`,
@@ -63,24 +62,28 @@ export async function selectDms(db: Db, viewerId: string, slice: Slice) {
   return rows;
 }
 
-const conversationsOf = (db: Db, userId: string) =>
-  db
-    .selectFrom('conversationMembers as member')
-    .innerJoin('conversations', 'conversations.id', 'member.conversationId')
-    .where('member.userId', '=', userId);
-
 /** Undefined unless the user is a member. */
 export function findMembership(db: Db, userId: string, conversationId: string) {
-  return conversationsOf(db, userId)
+  return db
+    .selectFrom('conversationMembers as member')
+    .innerJoin('conversations', 'conversations.id', 'member.conversationId')
     .select(['lastPosition', IS_CLOSED.as('closed')])
+    .where('member.userId', '=', userId)
     .where('member.conversationId', '=', conversationId)
     .executeTakeFirst();
 }
 
 export function sumUnread(db: Db, userId: string) {
-  return conversationsOf(db, userId)
-    .select(sql<number>`coalesce(sum(${UNREAD}), 0)::integer`.as('unread'))
-    .executeTakeFirstOrThrow();
+  const total = sql<number>`(
+    select coalesce(sum(${UNREAD}), 0)::integer
+    from (
+      select conversation_id, user_id from dm_members
+      where user_id = ${userId} and unread_position is not null
+      union all
+      select conversation_id, user_id from group_members where user_id = ${userId}
+    ) member
+    join conversations on conversations.id = member.conversation_id)`;
+  return db.selectNoFrom(total.as('unread')).executeTakeFirstOrThrow();
 }
 
 export async function insertGroup(db: Db, certId: string): Promise<void> {
@@ -101,16 +104,16 @@ export async function insertDm(db: Db, userId: string, peerId: string): Promise<
 /** A mark never moves back, whichever device reports last. */
 export async function advanceReadMark(
   db: Db,
-  mark: { userId: string; conversationId: string; position: number },
+  { userId, conversationId, position }: CommunityTables['readMarks'],
 ): Promise<void> {
-  await db
-    .insertInto('readMarks')
-    .values(mark)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'conversationId'])
-        .doUpdateSet({ position: mark.position })
-        .where('readMarks.position', '<', mark.position),
+  await sql`
+    with caught_up as (
+      update dm_members set unread_position = null
+      where conversation_id = ${conversationId} and user_id = ${userId}
+        and unread_position <= ${position}
     )
-    .execute();
+    insert into read_marks (user_id, conversation_id, position)
+    values (${userId}, ${conversationId}, ${position})
+    on conflict (user_id, conversation_id) do update set position = excluded.position
+    where read_marks.position < excluded.position`.execute(db);
 }

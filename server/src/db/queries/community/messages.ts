@@ -54,8 +54,9 @@ export async function appendMessage(
       where id = ${conversationId} and not exists (select from earlier)
       returning id, last_position
     ), listed as (
-      update dm_members set activity = nextval('dm_activity')
-      where conversation_id = (select id from advanced)
+      update dm_members set activity = nextval('dm_activity'),
+        unread_position = case user_id when ${senderId} then unread_position else last_position end
+      from advanced where conversation_id = advanced.id
     ), added as (
       insert into messages (conversation_id, position, sender_id, client_id, text, created_at)
       select id, last_position, ${senderId}, ${clientId}, ${text}, ${createdAt} from advanced
