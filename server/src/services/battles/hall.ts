@@ -18,6 +18,7 @@ const MOST_OVERDUE_PER_SWEEP = 200;
 /** The battles that this instance has a part in. */
 export class Hall {
   private readonly battles = new Map<string, LiveBattle>();
+  private readonly loading = new Map<string, Promise<LiveBattle>>();
   private readonly battleIds = new WeakMap<Player, string>();
 
   constructor(
@@ -45,8 +46,12 @@ export class Hall {
   async find(battleId: string): Promise<LiveBattle> {
     const known = this.battles.get(battleId);
     if (known) return known;
-    const record = found(await findBattle(this.venue.db, battleId), 'battle');
-    return this.admit(record, await this.venue.shelf.read(record.questionIds));
+    // After a crash, both players ask at the same moment.
+    const loading =
+      this.loading.get(battleId) ??
+      this.load(battleId).finally(() => this.loading.delete(battleId));
+    this.loading.set(battleId, loading);
+    return loading;
   }
 
   noteSeated(player: Player, battleId: string): void {
@@ -100,5 +105,10 @@ export class Hall {
 
   close(): void {
     for (const battle of this.battles.values()) battle.stopTimer();
+  }
+
+  private async load(battleId: string): Promise<LiveBattle> {
+    const record = found(await findBattle(this.venue.db, battleId), 'battle');
+    return this.admit(record, await this.venue.shelf.read(record.questionIds));
   }
 }
