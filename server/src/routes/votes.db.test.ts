@@ -147,6 +147,11 @@ it('suspects a key when most learners first give the same wrong choice', async (
   const { out } = await operate(server, 'questions', 'suspects', 'pmi-pmp', '--min-learners', '2');
   expect(out).toMatch(/Wrong 3 \(by 2 of 2 learners\)[^]*Suspect keys: 2/);
 
+  const latecomer = await learnerWhoAnswered([suspect]);
+  expect((await operator.get('/v1/operator/suspect-keys')).body.items).toEqual([]);
+  await latecomer.delete('/v1/me');
+  expect((await operator.get('/v1/operator/suspect-keys')).body.items).toHaveLength(1);
+
   await operate(server, 'questions', 'remove', suspect.id);
   expect((await operator.get('/v1/operator/suspect-keys')).body.items).toEqual([]);
   expect((await operate(server, 'questions', 'removed', 'pmi-pmp')).out).toContain(suspect.stem);

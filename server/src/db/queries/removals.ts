@@ -7,7 +7,7 @@ const lockedQuestions = (transaction: Db) =>
   transaction
     .selectFrom('questions')
     .leftJoin('removals', 'removals.questionId', 'questions.id')
-    .select(['id', 'certId', 'sectionId', 'status', 'goodVotes', 'badVotes', 'cause'])
+    .select(['id', 'questions.certId', 'sectionId', 'status', 'goodVotes', 'badVotes', 'cause'])
     .orderBy('id')
     .forNoKeyUpdate('questions');
 
@@ -19,15 +19,17 @@ export function lockDislikedQuestions(transaction: Db) {
 
 export function lockSectionQuestions(transaction: Db, sections: { id: string; certId: string }[]) {
   return lockedQuestions(transaction)
-    .where(sql<boolean>`cert_id = any (${sections.map(({ certId }) => certId)})`)
+    .where(sql<boolean>`questions.cert_id = any (${sections.map(({ certId }) => certId)})`)
     .where(sql<boolean>`section_id = any (${sections.map(({ id }) => id)})`)
     .execute();
 }
 
 export async function markRemoved(db: Db, ids: string[], cause: RemovalCause, now: Date) {
   await sql`
-    with removed as (update questions set status = 'removed' where id = any (${ids}) returning id)
-    insert into removals select id, ${cause}, ${now} from removed
+    with removed as (
+      update questions set status = 'removed' where id = any (${ids}) returning id, cert_id
+    )
+    insert into removals select id, cert_id, ${cause}, ${now} from removed
     on conflict (question_id) do update set cause = excluded.cause`.execute(db);
 }
 
@@ -50,11 +52,15 @@ export function listRemovals(db: Db, { certId, cursor }: RemovedQuery, limit: nu
   let query = db
     .selectFrom('removals')
     .innerJoin('questions', 'questions.id', 'removals.questionId')
-    .select(['id', 'certId', 'stem', 'goodVotes', 'badVotes', 'cause', 'removedAt']);
-  if (certId) query = query.where('certId', '=', certId);
+    .select(['id', 'removals.certId', 'stem', 'goodVotes', 'badVotes', 'cause', 'removedAt']);
+  if (certId) query = query.where('removals.certId', '=', certId);
   if (cursor) {
     const [removedAt, id] = cursor;
     query = query.where(sql<boolean>`(removed_at, question_id) < (${new Date(removedAt)}, ${id})`);
   }
-  return query.orderBy('removedAt', 'desc').orderBy('questionId', 'desc').limit(limit).execute();
+  return query
+    .orderBy('removedAt', 'desc')
+    .orderBy('questionId', 'desc')
+    .limit(sql.lit(limit))
+    .execute();
 }

@@ -9,5 +9,7 @@ export interface VoteTables {
     reason: VoteReason | null;
     overruled: Generated<boolean>;
   };
-  removals: { questionId: string; cause: RemovalCause; removedAt: Date };
+  removals: { questionId: string; certId: string; cause: RemovalCause; removedAt: Date };
+  /** A view. */
+  firstAnswers: { questionId: string; choiceIndex: number; correct: boolean; learners: number };
 }

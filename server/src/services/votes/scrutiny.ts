@@ -8,7 +8,11 @@ import {
 } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { countFirstAnswers, findSuspectKeys } from '../../db/queries/firstAnswers';
+import {
+  countFirstAnswers,
+  findSuspectKeys,
+  recountSomeSuspectKeys,
+} from '../../db/queries/firstAnswers';
 import { findQuestions } from '../../db/queries/questions';
 import { findRemoval, listRemovals } from '../../db/queries/removals';
 import { countBadVoteReasons } from '../../db/queries/votes';
@@ -38,9 +42,15 @@ export async function describeQuestion({ db }: DataContext, id: string): Promise
   };
 }
 
+/** An hourly job does this too, so that little is left when an operator asks. */
+export async function recountSuspectKeys({ db }: Pick<DataContext, 'db'>): Promise<void> {
+  while (await recountSomeSuspectKeys(db));
+}
+
 /** Active questions to which most learners first gave one and the same wrong choice. */
 export async function listSuspectKeys({ db }: DataContext, query: SuspectQuery) {
   if (query.certId) await requireSyllabus(db, query.certId);
+  await recountSuspectKeys({ db });
   return { items: await findSuspectKeys(db, query, PAGE_SIZE) };
 }
 

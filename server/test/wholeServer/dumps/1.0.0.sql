@@ -312,6 +312,42 @@ begin
   );
   return new;
 end $$;
+CREATE TABLE public.bank_topics (
+    cert_id text NOT NULL,
+    section_id uuid NOT NULL,
+    topic text NOT NULL,
+    published integer NOT NULL,
+    active_count integer NOT NULL,
+    practice_count integer NOT NULL,
+    longest_points integer NOT NULL,
+    shortest_points integer NOT NULL
+);
+CREATE FUNCTION public.change_banks(shares public.bank_topics[]) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare
+  cert_ids text[] := array(select distinct cert_id from unnest(shares) order by 1);
+begin
+  -- Lock first, so that the sums below see what the last writer committed.
+  insert into banks (cert_id, active_count, practice_count) select unnest(cert_ids), 0, 0
+  on conflict (cert_id) do update set version = banks.version + 1;
+  insert into bank_topics as kept
+  select cert_id, section_id, topic, sum(published), sum(active_count), sum(practice_count),
+         sum(longest_points), sum(shortest_points)
+  from unnest(shares) group by 1, 2, 3
+  on conflict (cert_id, section_id, topic) do update
+  set published = kept.published + excluded.published,
+      active_count = kept.active_count + excluded.active_count,
+      practice_count = kept.practice_count + excluded.practice_count,
+      longest_points = kept.longest_points + excluded.longest_points,
+      shortest_points = kept.shortest_points + excluded.shortest_points;
+  update banks set (active_count, practice_count, peak_count, longest_points, shortest_points) = (
+    select sum(active_count), sum(practice_count), greatest(banks.peak_count, sum(active_count)),
+           sum(longest_points), sum(shortest_points)
+    from bank_topics where cert_id = banks.cert_id
+  )
+  where cert_id = any (cert_ids);
+end $$;
 CREATE FUNCTION public.count_on_post() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -368,10 +404,10 @@ CREATE FUNCTION public.note_changed_questions() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
-  perform recount_banks(array_agg(distinct later.cert_id))
+  perform change_banks(array_agg(share_of(earlier, -1)) || array_agg(share_of(later, 1)))
   from later join earlier using (id)
-  where (later.status, later.battle_only, later.short, later.section_id)
-     <> (earlier.status, earlier.battle_only, earlier.short, earlier.section_id)
+  where (later.status, later.battle_only, later.short, later.section_id, later.topic)
+     <> (earlier.status, earlier.battle_only, earlier.short, earlier.section_id, earlier.topic)
   having count(*) > 0;
   return null;
 end $$;
@@ -391,23 +427,16 @@ CREATE FUNCTION public.note_new_questions() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
-  perform recount_banks(array(select distinct cert_id from added));
+  perform change_banks(array(select share_of(added, 1) from added));
   return null;
 end $$;
-CREATE FUNCTION public.recount_banks(cert_ids text[]) RETURNS void
-    LANGUAGE sql
+CREATE FUNCTION public.note_uncounted_answers() RETURNS trigger
+    LANGUAGE plpgsql
     AS $$
-  -- Lock first, so that the count below sees what the last writer committed.
-  insert into banks (cert_id, active_count, practice_count)
-  select distinct unnest(cert_ids), 0, 0 order by 1
-  on conflict (cert_id) do update set version = banks.version + 1;
-  update banks set (active_count, practice_count, peak_count, longest_points, shortest_points) = (
-    select count(*), count(*) filter (where not battle_only), greatest(banks.peak_count, count(*)),
-           coalesce(sum(longest_points), 0), coalesce(sum(shortest_points), 0)
-    from questions where cert_id = banks.cert_id and status = 'active'
-  )
-  where cert_id = any (cert_ids);
-$$;
+begin
+  insert into uncounted_answers select distinct question_id from changed;
+  return null;
+end $$;
 CREATE FUNCTION public.recount_rank_entry() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -416,6 +445,64 @@ begin
   if new.wins + new.losses + new.draws > 0 then perform count_rating(new, 1); end if;
   return null;
 end $$;
+CREATE FUNCTION public.recount_suspect_keys(most integer) RETURNS boolean
+    LANGUAGE plpgsql
+    AS $$
+declare
+  ids uuid[];
+begin
+  perform pg_advisory_xact_lock(hashtextextended('suspect keys', 0));
+  ids := array(select question_id from uncounted_answers limit most);
+  if ids = '{}' then return false; end if;
+  -- The notes go first, so an answer that the count misses still has its own.
+  delete from uncounted_answers where question_id in (select unnest(ids));
+  delete from suspect_keys where question_id = any (ids);
+  insert into suspect_keys (question_id, cert_id, choice_index, favoured_by, learners)
+  select question_id, (select cert_id from questions where id = question_id), choice_index,
+         learners, everyone
+  from (select *, sum(learners) over (partition by question_id) as everyone
+        from first_answers where question_id = any (ids)) counted
+  where not correct and learners * 2 > everyone;
+  return cardinality(ids) = most;
+end $$;
+CREATE TABLE public.questions (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    cert_id text NOT NULL,
+    slot integer NOT NULL,
+    section_id uuid NOT NULL,
+    topic text NOT NULL,
+    stem text NOT NULL,
+    choices text[] NOT NULL,
+    correct_index smallint NOT NULL,
+    explanation text NOT NULL,
+    why_wrong text[] NOT NULL,
+    short boolean NOT NULL,
+    battle_only boolean DEFAULT false NOT NULL,
+    status text DEFAULT 'active'::text NOT NULL,
+    good_votes integer DEFAULT 0 NOT NULL,
+    bad_votes integer DEFAULT 0 NOT NULL,
+    key_group text DEFAULT ''::text NOT NULL,
+    longest_points smallint DEFAULT 0 NOT NULL,
+    shortest_points smallint DEFAULT 0 NOT NULL,
+    model text NOT NULL,
+    prompt_version text NOT NULL,
+    syllabus_version text,
+    created_at timestamp with time zone DEFAULT now() NOT NULL,
+    CONSTRAINT questions_bad_votes_check CHECK ((bad_votes >= 0)),
+    CONSTRAINT questions_choices_check CHECK ((cardinality(choices) = 4)),
+    CONSTRAINT questions_correct_index_check CHECK (((correct_index >= 0) AND (correct_index <= 3))),
+    CONSTRAINT questions_good_votes_check CHECK ((good_votes >= 0)),
+    CONSTRAINT questions_status_check CHECK ((status = ANY (ARRAY['active'::text, 'removed'::text]))),
+    CONSTRAINT questions_stem_check CHECK ((stem <> ''::text)),
+    CONSTRAINT questions_why_wrong_check CHECK ((cardinality(why_wrong) = 4))
+);
+CREATE FUNCTION public.share_of(q public.questions, sign integer) RETURNS public.bank_topics
+    LANGUAGE sql IMMUTABLE
+    AS $$
+  select q.cert_id, q.section_id, q.topic, sign, active, active * (not q.battle_only)::integer,
+         active * q.longest_points, active * q.shortest_points
+  from (select sign * (q.status = 'active')::integer as active) weight
+$$;
 CREATE TABLE public.attempts (
     user_id uuid NOT NULL,
     id uuid NOT NULL,
@@ -683,7 +770,8 @@ CREATE TABLE public.dm_members (
     conversation_id uuid NOT NULL,
     user_id uuid NOT NULL,
     peer_id uuid,
-    activity bigint
+    activity bigint,
+    unread_position integer
 );
 CREATE TABLE public.users (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -712,17 +800,21 @@ CREATE TABLE public.users (
     CONSTRAINT users_role_check CHECK ((role = ANY (ARRAY['learner'::text, 'operator'::text]))),
     CONSTRAINT users_streak_check CHECK ((streak >= 0))
 );
+CREATE VIEW public.group_members AS
+ SELECT conversations.id AS conversation_id,
+    users.id AS user_id
+   FROM (public.users
+     JOIN public.conversations ON ((conversations.cert_id = users.target_cert_id)));
 CREATE VIEW public.conversation_members AS
  SELECT dm_members.conversation_id,
     dm_members.user_id,
     dm_members.peer_id
    FROM public.dm_members
 UNION ALL
- SELECT conversations.id AS conversation_id,
-    users.id AS user_id,
+ SELECT group_members.conversation_id,
+    group_members.user_id,
     NULL::uuid AS peer_id
-   FROM (public.users
-     JOIN public.conversations ON ((conversations.cert_id = users.target_cert_id)));
+   FROM public.group_members;
 CREATE TABLE public.daily_questions (
     question_id uuid NOT NULL,
     date date NOT NULL,
@@ -786,6 +878,18 @@ CREATE TABLE public.fills (
     CONSTRAINT fills_kind_check CHECK ((kind = ANY (ARRAY['questions'::text, 'glossary'::text]))),
     CONSTRAINT fills_state_check CHECK ((state = ANY (ARRAY['running'::text, 'complete'::text, 'exhausted'::text, 'failed'::text, 'over_budget'::text])))
 );
+CREATE VIEW public.first_answers AS
+ SELECT firsts.question_id,
+    firsts.choice_index,
+    firsts.correct,
+    count(*) AS learners
+   FROM ( SELECT DISTINCT ON (attempts.question_id, attempts.user_id) attempts.question_id,
+            attempts.choice_index,
+            attempts.correct
+           FROM public.attempts
+          ORDER BY attempts.question_id, attempts.user_id, attempts.answered_at) firsts
+  WHERE (firsts.choice_index IS NOT NULL)
+  GROUP BY firsts.question_id, firsts.choice_index, firsts.correct;
 CREATE TABLE public.glossary_terms (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     cert_id text NOT NULL,
@@ -898,37 +1002,6 @@ CREATE TABLE public.practice_sessions (
     finished_at timestamp with time zone,
     turn integer
 );
-CREATE TABLE public.questions (
-    id uuid DEFAULT gen_random_uuid() NOT NULL,
-    cert_id text NOT NULL,
-    section_id uuid NOT NULL,
-    topic text NOT NULL,
-    stem text NOT NULL,
-    choices text[] NOT NULL,
-    correct_index smallint NOT NULL,
-    explanation text NOT NULL,
-    why_wrong text[] NOT NULL,
-    short boolean NOT NULL,
-    battle_only boolean DEFAULT false NOT NULL,
-    status text DEFAULT 'active'::text NOT NULL,
-    good_votes integer DEFAULT 0 NOT NULL,
-    bad_votes integer DEFAULT 0 NOT NULL,
-    key_group text DEFAULT ''::text NOT NULL,
-    longest_points smallint DEFAULT 0 NOT NULL,
-    shortest_points smallint DEFAULT 0 NOT NULL,
-    model text NOT NULL,
-    prompt_version text NOT NULL,
-    syllabus_version text,
-    created_at timestamp with time zone DEFAULT now() NOT NULL,
-    slot integer NOT NULL,
-    CONSTRAINT questions_bad_votes_check CHECK ((bad_votes >= 0)),
-    CONSTRAINT questions_choices_check CHECK ((cardinality(choices) = 4)),
-    CONSTRAINT questions_correct_index_check CHECK (((correct_index >= 0) AND (correct_index <= 3))),
-    CONSTRAINT questions_good_votes_check CHECK ((good_votes >= 0)),
-    CONSTRAINT questions_status_check CHECK ((status = ANY (ARRAY['active'::text, 'removed'::text]))),
-    CONSTRAINT questions_stem_check CHECK ((stem <> ''::text)),
-    CONSTRAINT questions_why_wrong_check CHECK ((cardinality(why_wrong) = 4))
-);
 ALTER TABLE public.rank_entries ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME public.rank_entries_id_seq
     START WITH 1
@@ -997,6 +1070,7 @@ ALTER TABLE public.rejections ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
 );
 CREATE TABLE public.removals (
     question_id uuid NOT NULL,
+    cert_id text NOT NULL,
     cause text NOT NULL,
     removed_at timestamp with time zone NOT NULL,
     CONSTRAINT removals_cause_check CHECK ((cause = ANY (ARRAY['votes'::text, 'operator'::text, 'syllabus'::text])))
@@ -1087,6 +1161,17 @@ CREATE TABLE public.subscriptions (
     CONSTRAINT subscriptions_plan_check CHECK ((plan = ANY (ARRAY['lite'::text, 'standard'::text]))),
     CONSTRAINT subscriptions_renewal_check CHECK ((renewal = ANY (ARRAY['automatic'::text, 'off'::text, 'failed'::text])))
 );
+CREATE TABLE public.suspect_keys (
+    question_id uuid NOT NULL,
+    cert_id text NOT NULL,
+    choice_index smallint NOT NULL,
+    favoured_by integer NOT NULL,
+    learners integer NOT NULL,
+    majority integer GENERATED ALWAYS AS (((favoured_by * 2) - learners)) STORED NOT NULL
+);
+CREATE TABLE public.uncounted_answers (
+    question_id uuid NOT NULL
+);
 CREATE TABLE public.votes (
     user_id uuid NOT NULL,
     question_id uuid NOT NULL,
@@ -1098,212 +1183,220 @@ CREATE TABLE public.votes (
     CONSTRAINT votes_value_check CHECK ((value = ANY (ARRAY['good'::text, 'bad'::text])))
 );
 INSERT INTO graphile_worker._private_known_crontabs VALUES
-	('prune_credentials', '2027-01-08 02:35:45.182+00', NULL),
-	('forget_bank_starts', '2027-01-08 02:35:45.182+00', NULL),
-	('remove_voted_out', '2027-01-08 02:35:45.182+00', NULL),
-	('prune_battle_leftovers', '2027-01-08 02:35:45.182+00', NULL),
-	('roll_seasons', '2027-01-08 02:35:45.182+00', NULL),
-	('prune_uploads', '2027-01-08 02:35:45.182+00', NULL),
-	('check_subscriptions', '2027-01-08 02:35:45.182+00', NULL);
+	('prune_credentials', '2027-01-08 02:41:13.298+00', NULL),
+	('forget_bank_starts', '2027-01-08 02:41:13.298+00', NULL),
+	('remove_voted_out', '2027-01-08 02:41:13.298+00', NULL),
+	('recount_suspect_keys', '2027-01-08 02:41:13.298+00', NULL),
+	('prune_battle_leftovers', '2027-01-08 02:41:13.298+00', NULL),
+	('roll_seasons', '2027-01-08 02:41:13.298+00', NULL),
+	('prune_uploads', '2027-01-08 02:41:13.298+00', NULL),
+	('check_subscriptions', '2027-01-08 02:41:13.298+00', NULL);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'prune_credentials'),
 	(2, 'forget_bank_starts'),
 	(3, 'remove_voted_out'),
-	(4, 'prune_battle_leftovers'),
-	(5, 'roll_seasons'),
-	(6, 'diagnose'),
-	(7, 'prune_uploads'),
-	(8, 'check_subscriptions');
+	(4, 'recount_suspect_keys'),
+	(5, 'prune_battle_leftovers'),
+	(6, 'roll_seasons'),
+	(7, 'diagnose'),
+	(8, 'prune_uploads'),
+	(9, 'check_subscriptions');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 02:35:41.371377+00', true),
-	(2, '2027-01-08 02:35:41.402042+00', false),
-	(3, '2027-01-08 02:35:41.420498+00', true),
-	(4, '2027-01-08 02:35:41.438817+00', false),
-	(5, '2027-01-08 02:35:41.45388+00', false),
-	(6, '2027-01-08 02:35:41.478242+00', false),
-	(7, '2027-01-08 02:35:41.495269+00', false),
-	(8, '2027-01-08 02:35:41.501955+00', false),
-	(9, '2027-01-08 02:35:41.516035+00', false),
-	(10, '2027-01-08 02:35:41.522356+00', false),
-	(11, '2027-01-08 02:35:41.529149+00', true),
-	(12, '2027-01-08 02:35:41.636343+00', false),
-	(13, '2027-01-08 02:35:41.645094+00', true),
-	(14, '2027-01-08 02:35:41.653949+00', true),
-	(15, '2027-01-08 02:35:41.658224+00', false),
-	(16, '2027-01-08 02:35:41.661637+00', true),
-	(17, '2027-01-08 02:35:41.667163+00', false),
-	(18, '2027-01-08 02:35:41.700292+00', false),
-	(19, '2027-01-08 02:35:41.730089+00', true);
+	(1, '2027-01-08 02:41:05.258997+00', true),
+	(2, '2027-01-08 02:41:05.351761+00', false),
+	(3, '2027-01-08 02:41:05.399492+00', true),
+	(4, '2027-01-08 02:41:05.424243+00', false),
+	(5, '2027-01-08 02:41:05.474038+00', false),
+	(6, '2027-01-08 02:41:05.549272+00', false),
+	(7, '2027-01-08 02:41:05.569389+00', false),
+	(8, '2027-01-08 02:41:05.589708+00', false),
+	(9, '2027-01-08 02:41:05.605295+00', false),
+	(10, '2027-01-08 02:41:05.617812+00', false),
+	(11, '2027-01-08 02:41:05.633401+00', true),
+	(12, '2027-01-08 02:41:05.775709+00', false),
+	(13, '2027-01-08 02:41:05.784294+00', true),
+	(14, '2027-01-08 02:41:05.813468+00', true),
+	(15, '2027-01-08 02:41:05.823033+00', false),
+	(16, '2027-01-08 02:41:05.837699+00', true),
+	(17, '2027-01-08 02:41:05.860722+00', false),
+	(18, '2027-01-08 02:41:05.902048+00', false),
+	(19, '2027-01-08 02:41:05.913906+00', true);
 INSERT INTO public.ai_exchanges VALUES
-	('e38c305c-d89f-4ae5-809b-9ec44ba267e9', '3b9e6f93-4fcf-4665-bf35-8185196a739e', '4e901cf1-b6ad-4503-a9dd-031d01aeee80', NULL, 'answered', 'A vesper-only doubt', 'A scripted answer.', '2027-01-12 12:00:01.499+00', '2027-01-12', '2027-01-08 02:35:46.726667+00');
+	('b79ff321-1ccf-41fa-8c69-da66c526ac5c', '68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', NULL, 'answered', 'A vesper-only doubt', 'A scripted answer.', '2027-01-12 12:00:04.483+00', '2027-01-12', '2027-01-08 02:41:17.83342+00');
 INSERT INTO public.attempt_totals VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'practice', 10, 9);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'practice', 10, 9);
 INSERT INTO public.attempts VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '5f12bd2f-2e30-43b6-877c-e4e36eadb593', '4e901cf1-b6ad-4503-a9dd-031d01aeee80', 'comptia-security-plus', 'b95d82b6-66a2-48df-8b08-53e670cccdb4', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 0, false, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '07a6b842-dcd2-4baa-a407-87bed4db5d9b', '7567e499-20df-42a4-8c3a-3ff181c8835a', 'comptia-security-plus', '70547c76-0a7f-432f-8587-99efd2a72288', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '0d0a1f74-9761-406b-8a25-cd44e1392ed4', 'd38e00e1-62f1-4963-ac1f-101a0c6c3603', 'comptia-security-plus', 'b95d82b6-66a2-48df-8b08-53e670cccdb4', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '26dfbbcd-cc89-462c-a688-187888776bc5', 'cf96ef23-404b-48c4-88e6-67a162802203', 'comptia-security-plus', '80a7bc34-b322-4918-b97e-3a26777dc350', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '52384bf5-cdc3-4544-987c-79fc6a6ad382', '58d282a4-6964-4e45-a34a-dbad79b89c95', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '8d0b2ac0-9a06-431c-a7bf-522663fd026e', 'c5ac2031-703c-42cb-b94f-1b8d3dbe81a7', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '9ab67a31-cf3b-4e0e-bc85-7c7deb4518c9', 'dd8d38cf-9894-4ce7-b14c-8ba77cfef9b8', 'comptia-security-plus', '22accea5-5680-4672-aee1-4412b9b16d1c', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'd00f1285-d527-40b2-b4e1-2aa7568cc0df', '1d1babee-30ed-4d21-9555-1c89e65d9a10', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'e857d52f-0305-467d-8619-c3cf67571bb9', '2e64931f-c841-4d2e-8c50-27caabb601f2', 'comptia-security-plus', '22accea5-5680-4672-aee1-4412b9b16d1c', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'f16769b4-fa66-44e4-be54-371f91d2dca3', 'cff6c948-2e39-459a-b5e6-a4ac0079383e', 'comptia-security-plus', '80a7bc34-b322-4918-b97e-3a26777dc350', '2e54d9ef-f2dc-4983-8962-6556d8153c80', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:00.968+00', '2027-01-12');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '11b83569-09ac-462c-8a2f-b756c7f11cdd', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, false, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '14ff9f4a-a386-447a-86f0-001fe0e9bd68', 'f996b7ba-e9d1-4b07-8674-4076ab34ac5a', 'comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '557e6957-2ffb-4cd9-9dda-44e9b8ffc414', '96c02877-8f43-4164-9cbd-f9299d5ed9b3', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '9ec705d9-c48d-4b49-8c00-8d7baa7d8c34', '426c13d2-d7d1-4d99-8668-2b2de7af9637', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a147bbd3-78cb-4105-92c9-d0f90decf822', '1bc12f97-ea92-499b-8eb5-b126c573fdb7', 'comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a2186b19-13f5-46ba-b135-6b9dd8c6c53e', '160e39b5-c691-4d8f-9327-69e03147e139', 'comptia-security-plus', '3655e2e5-2e03-4e1f-9583-25db9ab5d463', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a80af6a2-8336-48e9-a0af-4a8fb8d85e0c', 'bdbcdef3-54fb-4c4a-b87b-239b7c477311', 'comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'ea53a413-bae7-4f4d-a2e9-a1842cbf5f6e', 'dd0802ba-ea29-4736-8015-437d38a621ff', 'comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'ec108304-4dd5-4ae1-ad71-7f483a8b06a2', '18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', 'comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'f9d5f3e2-5649-4e8c-be4e-ab9f0a7020d5', 'ace2d03d-3833-4b0c-b187-b813c6e8197e', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12');
 INSERT INTO public.auth_tokens VALUES
-	('\x3aa1c8b11f4fd9e17a851eebb25a50fdb29445e2841d252c7dff130d3289f93c', 'access', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'd92cf509-bc6d-4e8f-9669-27986dcf6a8f', 0, '2027-01-08 03:35:45.35+00'),
-	('\xfadf0a40392d39412e30c318f50ea753ef2d17be961a28387ad18ad21818b3cb', 'refresh', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'd92cf509-bc6d-4e8f-9669-27986dcf6a8f', 0, '2027-04-08 02:35:45.35+00'),
-	('\x0b2f271d9be908256b9e5cce2911b2460ccb56a14be4daf6ba315a0f71a01f16', 'access', 'd31922c6-563b-4f27-a113-528562ddeca2', '8fa2551c-2e36-4dac-9e95-0aa11fcbdaf6', 0, '2027-01-08 03:35:45.407+00'),
-	('\x323d9f0170b30f24a1f3c1dfef77fc7ad940ff6cb32b8fd99bf444f029b45038', 'refresh', 'd31922c6-563b-4f27-a113-528562ddeca2', '8fa2551c-2e36-4dac-9e95-0aa11fcbdaf6', 0, '2027-04-08 02:35:45.407+00'),
-	('\x9db9725c6fa8fa5934f23b66011c290e143452af2a1085313b6433dcfdde6829', 'access', '3b9e6f93-4fcf-4665-bf35-8185196a739e', '07c2e8f8-21eb-4160-bd29-cae1c1675643', 0, '2027-01-08 03:35:45.95+00'),
-	('\xa790d8e1445577525cffd77d641faa39abf0a75af22efa6d85948c179a5343ea', 'refresh', '3b9e6f93-4fcf-4665-bf35-8185196a739e', '07c2e8f8-21eb-4160-bd29-cae1c1675643', 0, '2027-04-08 02:35:45.95+00'),
-	('\xf9a2e64e2288deaf66f8223337adbf2fa7da969210e0db171d194c698ea1d8c1', 'access', '99997514-f275-424c-af30-d7b0bbc619a5', '958a46f9-328a-4757-8cb1-40a592a6f887', 0, '2027-01-08 03:35:47.39+00'),
-	('\x2a876951d12c5d5cfce9f2a6a6c2c28c9710f20663bace346552e9f0e3281119', 'refresh', '99997514-f275-424c-af30-d7b0bbc619a5', '958a46f9-328a-4757-8cb1-40a592a6f887', 0, '2027-04-08 02:35:47.39+00');
+	('\x9fe7d5dda21aa2c7dd6bc5855b6f3d935324fc35e1e3706a4eb78016c42e834f', 'access', '68a4d7fc-8d19-4208-938d-382f51086de1', '4a8af047-68ca-4811-bcd6-96e16068f2f5', 0, '2027-01-08 03:41:13.695+00'),
+	('\x07ace787787c9104f332a0e76506f87b3d0d4487ba1533c11f89c8f507e8b4fb', 'refresh', '68a4d7fc-8d19-4208-938d-382f51086de1', '4a8af047-68ca-4811-bcd6-96e16068f2f5', 0, '2027-04-08 02:41:13.695+00'),
+	('\x2edc3d207610dd7fc430976a2ed12df954f8d8b223f476764861ef8c05cb9100', 'access', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '692782e7-9d15-435f-b283-5dfef792af2e', 0, '2027-01-08 03:41:13.797+00'),
+	('\xf55f711966657eeec34d911c76f6ca67b7c346fc9be58ac59982554b946c5b93', 'refresh', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '692782e7-9d15-435f-b283-5dfef792af2e', 0, '2027-04-08 02:41:13.797+00'),
+	('\x36cb92b79483cadfb8cafb26ab2e0690035052271f202465a7a9466bf8cac003', 'access', '68a4d7fc-8d19-4208-938d-382f51086de1', '490707b2-81ff-457c-a343-294f1f88e220', 0, '2027-01-08 03:41:16.119+00'),
+	('\x0d0f5453f4069a5a5b4935a0843cbcbd9d5c1c872dc61759c04e23df7ec85196', 'refresh', '68a4d7fc-8d19-4208-938d-382f51086de1', '490707b2-81ff-457c-a343-294f1f88e220', 0, '2027-04-08 02:41:16.119+00'),
+	('\xa6870c53bd6be353e6404c91d261fa7680af7439c2a43f2b2a630ca6cc32c417', 'access', '0a5f4029-71d0-483e-afea-431ef843734a', '9c7a2e73-10fc-4be4-971d-a9259bff81d4', 0, '2027-01-08 03:41:18.889+00'),
+	('\x7cea33e084d2de471a683bfd879e032e3da8c93dedf79830883fad4b2f86d15e', 'refresh', '0a5f4029-71d0-483e-afea-431ef843734a', '9c7a2e73-10fc-4be4-971d-a9259bff81d4', 0, '2027-04-08 02:41:18.889+00');
+INSERT INTO public.bank_topics VALUES
+	('comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 2, 2, 2, 0, 0),
+	('comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 3, 3, 3, 0, 0),
+	('comptia-security-plus', '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 3, 3, 3, 0, 0),
+	('comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 2, 2, 2, 0, 0),
+	('comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 2, 2, 2, 0, 0);
 INSERT INTO public.banks VALUES
 	('comptia-security-plus', 1, 12, 12, 12, 0, 0);
 INSERT INTO public.battle_seats VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', 'quick', 1500, NULL, '32341ab03a0b', 1799375748680, 1799375748680, NULL),
-	('d31922c6-563b-4f27-a113-528562ddeca2', 'comptia-security-plus', 'friendly', 1500, '3b9e6f93-4fcf-4665-bf35-8185196a739e', '32341ab03a0b', 1799375748690, 1799375748690, NULL);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', 'quick', 1500, NULL, '3c17fabc59d1', 1799376080876, 1799376080876, NULL),
+	('0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', 'friendly', 1500, '68a4d7fc-8d19-4208-938d-382f51086de1', '3c17fabc59d1', 1799376080900, 1799376080900, NULL);
 INSERT INTO public.battles VALUES
-	('a020a6da-1713-4ee2-993a-e81639a2e257', 'comptia-security-plus', 'ranked', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'd31922c6-563b-4f27-a113-528562ddeca2', '{abb4417f-ef8a-42a3-a642-1eb7d230e385,82717bc4-7807-4436-a726-22cf0558cac6,4e901cf1-b6ad-4503-a9dd-031d01aeee80,dd8d38cf-9894-4ce7-b14c-8ba77cfef9b8,cf96ef23-404b-48c4-88e6-67a162802203}', '2027-01-12 12:00:03.325+00', '2027-01-12 12:00:03.358+00', '{"version":2,"keys":[2,0,3,0,3],"closed":[],"current":{"opensAt":1799375751493,"answers":[null,null]},"seats":[{"host":"32341ab03a0b","ticket":1799375748403,"formerHost":null,"away":null},{"host":"32341ab03a0b","ticket":1799375748430,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":0,"reason":"left"}}', '[{"before":1500,"after":1516},{"before":1500,"after":1484}]'),
-	('b98f6843-c4e7-4d86-9d08-da4eae4ff7a7', 'comptia-security-plus', 'ranked', 'd31922c6-563b-4f27-a113-528562ddeca2', '3b9e6f93-4fcf-4665-bf35-8185196a739e', '{abb4417f-ef8a-42a3-a642-1eb7d230e385,cf96ef23-404b-48c4-88e6-67a162802203,c5ac2031-703c-42cb-b94f-1b8d3dbe81a7,7567e499-20df-42a4-8c3a-3ff181c8835a,82717bc4-7807-4436-a726-22cf0558cac6}', '2027-01-12 12:00:03.482+00', '2027-01-12 12:00:03.493+00', '{"version":2,"keys":[2,3,3,1,0],"closed":[],"current":{"opensAt":1799375751649,"answers":[null,null]},"seats":[{"host":"32341ab03a0b","ticket":1799375748571,"formerHost":null,"away":null},{"host":"32341ab03a0b","ticket":1799375748580,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":1,"reason":"left"}}', '[{"before":1484,"after":1469},{"before":1516,"after":1531}]');
+	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', 'comptia-security-plus', 'ranked', '68a4d7fc-8d19-4208-938d-382f51086de1', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '{73d5a710-459d-4ce1-ab37-f27bdaab06dc,4eea2edb-07d8-474b-9c4a-f8580c3a6f57,1bc12f97-ea92-499b-8eb5-b126c573fdb7,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,bdbcdef3-54fb-4c4a-b87b-239b7c477311}', '2027-01-12 12:00:07.453+00', '2027-01-12 12:00:07.482+00', '{"version":2,"keys":[0,1,0,3,1],"closed":[],"current":{"opensAt":1799376083686,"answers":[null,null]},"seats":[{"host":"3c17fabc59d1","ticket":1799376080584,"formerHost":null,"away":null},{"host":"3c17fabc59d1","ticket":1799376080607,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":0,"reason":"left"}}', '[{"before":1500,"after":1516},{"before":1500,"after":1484}]'),
+	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', 'comptia-security-plus', 'ranked', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '68a4d7fc-8d19-4208-938d-382f51086de1', '{4eea2edb-07d8-474b-9c4a-f8580c3a6f57,bdbcdef3-54fb-4c4a-b87b-239b7c477311,ace2d03d-3833-4b0c-b187-b813c6e8197e,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,73d5a710-459d-4ce1-ab37-f27bdaab06dc}', '2027-01-12 12:00:07.605+00', '2027-01-12 12:00:07.623+00', '{"version":2,"keys":[1,1,2,3,0],"closed":[],"current":{"opensAt":1799376083837,"answers":[null,null]},"seats":[{"host":"3c17fabc59d1","ticket":1799376080766,"formerHost":null,"away":null},{"host":"3c17fabc59d1","ticket":1799376080780,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":1,"reason":"left"}}', '[{"before":1484,"after":1469},{"before":1516,"after":1531}]');
 INSERT INTO public.blocks VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '99997514-f275-424c-af30-d7b0bbc619a5', '2027-01-08 02:35:48.231529+00'),
-	('99997514-f275-424c-af30-d7b0bbc619a5', '3b9e6f93-4fcf-4665-bf35-8185196a739e', '2027-01-08 02:35:48.271939+00');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '0a5f4029-71d0-483e-afea-431ef843734a', '2027-01-08 02:41:20.379972+00'),
+	('0a5f4029-71d0-483e-afea-431ef843734a', '68a4d7fc-8d19-4208-938d-382f51086de1', '2027-01-08 02:41:20.478572+00');
 INSERT INTO public.card_states VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '354ccc3d-2dcd-4327-97cf-28ccdd01ae45', false, '2027-01-12 12:00:00+00', '{"dueAt": "2027-01-13T12:00:00.000Z", "dueOn": "2027-01-13", "stage": 0}');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'd5ed33ca-45b0-4182-a2c3-20f1383d6d8a', false, '2027-01-12 12:00:00+00', '{"dueAt": "2027-01-13T12:00:00.000Z", "dueOn": "2027-01-13", "stage": 0}');
 INSERT INTO public.catalog_version VALUES
 	(4);
 INSERT INTO public.certifications VALUES
 	('comptia-security-plus', 'CompTIA Security+', 'CompTIA', 'SY0-701', '{Sec+,Security+,"Security Plus",SY0-701}', 'Security', 'global', 'en', 'SY0-701', 'source', 'cterpening/certification-study-library/guides/SY0-701-comptia-security-plus.md', true);
 INSERT INTO public.challenges VALUES
-	('C8WGX2', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', '2027-01-09 02:35:48.718+00');
+	('JMX87U', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-01-09 02:41:20.956+00');
 INSERT INTO public.comments OVERRIDING SYSTEM VALUE VALUES
-	('095414cc-6af1-4788-b3b1-7a6b90f6eb92', 1, '7945afc8-3eff-450c-96b1-776cc4a1bada', 'd31922c6-563b-4f27-a113-528562ddeca2', NULL, 'Nice', '2027-01-12 12:00:02.539+00'),
-	('8dda8841-89c4-4215-a572-57d0a41ffe3b', 2, 'e8735ab8-608a-4892-8c23-a2e3a52d8f89', '3b9e6f93-4fcf-4665-bf35-8185196a739e', NULL, 'A comment by Vesper', '2027-01-12 12:00:02.582+00');
+	('805e1e64-e5ec-4210-b8e5-86649cf574ad', 1, 'fe495a73-8809-4f7f-a876-b63502478f56', '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'Nice', '2027-01-12 12:00:06.138+00'),
+	('ad36ce84-3269-4a5d-a87f-deb77666ff08', 2, '2ef72d9e-c752-48a6-b773-255a57536cad', '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A comment by Vesper', '2027-01-12 12:00:06.245+00');
 INSERT INTO public.conversations VALUES
-	('785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', NULL, 2),
-	('a06d04b4-1f99-4cda-92f4-555536bd5630', 'comptia-security-plus', 1);
+	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', NULL, 2),
+	('f2d6c7eb-fff3-42ce-ae87-6f1689e96f92', 'comptia-security-plus', 1);
 INSERT INTO public.daily_questions VALUES
-	('4e901cf1-b6ad-4503-a9dd-031d01aeee80', '2027-01-12', 'comptia-security-plus', false),
-	('c5ac2031-703c-42cb-b94f-1b8d3dbe81a7', '2027-01-13', 'comptia-security-plus', false),
-	('cf96ef23-404b-48c4-88e6-67a162802203', '2027-01-14', 'comptia-security-plus', false),
-	('2e64931f-c841-4d2e-8c50-27caabb601f2', '2027-01-15', 'comptia-security-plus', false);
+	('cb075377-d381-4ef8-aa4f-501ce1a71d49', '2027-01-12', 'comptia-security-plus', false),
+	('ace2d03d-3833-4b0c-b187-b813c6e8197e', '2027-01-13', 'comptia-security-plus', false),
+	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', '2027-01-14', 'comptia-security-plus', false),
+	('1bc12f97-ea92-499b-8eb5-b126c573fdb7', '2027-01-15', 'comptia-security-plus', false);
 INSERT INTO public.diagnoses VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', '{"22accea5-5680-4672-aee1-4412b9b16d1c": 1, "2c6ab6bb-5d30-422d-9c8d-45034f071772": 1, "70547c76-0a7f-432f-8587-99efd2a72288": 1, "80a7bc34-b322-4918-b97e-3a26777dc350": 1, "b95d82b6-66a2-48df-8b08-53e670cccdb4": 0.5}', NULL, '[{"text": "A mixed set covers the whole syllabus, and sharpens this diagnosis.", "action": "practice"}, {"text": "Find the key terms that you can’t yet explain.", "action": "flashcards"}, {"text": "Test your recall against the clock and another learner.", "action": "battle"}]', '2027-01-12 12:00:01.2+00', '2027-01-12', 1);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '{"3655e2e5-2e03-4e1f-9583-25db9ab5d463": 1, "58b7ed5c-0333-4314-8dbe-ed7167735316": 0.5, "676a242f-d6af-43b8-bb3b-d9a980205b09": 1, "7e6ebf52-d947-4b71-a68e-1aad30349a35": 1, "e38db790-c6d7-4938-901d-6f402b2f1584": 1}', NULL, '[{"text": "A mixed set covers the whole syllabus, and sharpens this diagnosis.", "action": "practice"}, {"text": "Find the key terms that you can’t yet explain.", "action": "flashcards"}, {"text": "Test your recall against the clock and another learner.", "action": "battle"}]', '2027-01-12 12:00:03.882+00', '2027-01-12', 1);
 INSERT INTO public.dm_members VALUES
-	('785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'd31922c6-563b-4f27-a113-528562ddeca2', 3),
-	('785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', 'd31922c6-563b-4f27-a113-528562ddeca2', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 4);
+	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '68a4d7fc-8d19-4208-938d-382f51086de1', 4, 1),
+	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', '68a4d7fc-8d19-4208-938d-382f51086de1', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 3, NULL);
 INSERT INTO public.fills VALUES
-	('comptia-security-plus', 'glossary', 'complete', 50, '[]', false, '{}', 0, 0, NULL, 0, '2027-01-08 02:35:47.248622+00', 0, '2027-01-08 02:35:47.084765+00');
+	('comptia-security-plus', 'glossary', 'complete', 50, '[]', false, '{}', 0, 0, NULL, 0, '2027-01-08 02:41:18.694385+00', 0, '2027-01-08 02:41:18.513559+00');
 INSERT INTO public.glossary_terms VALUES
-	('c87cf6ca-5308-41ef-a834-c11fce6a499b', 'comptia-security-plus', '8e5ddac2', 'It means 7d855b46.', '8e5ddac2', 'itmeans7d855b46.'),
-	('ee69dc49-a893-49cd-ba01-5d26d0b0bb3c', 'comptia-security-plus', 'ecf20d17', 'It means 427bc6af.', 'ecf20d17', 'itmeans427bc6af.'),
-	('cae62dd5-4852-4434-ab51-7a91f8d35528', 'comptia-security-plus', '58202ed9', 'It means e4c3778e.', '58202ed9', 'itmeanse4c3778e.'),
-	('d9819d07-5a39-4285-9f65-5b1840344e3c', 'comptia-security-plus', '7e9159d8', 'It means 4fa51bf1.', '7e9159d8', 'itmeans4fa51bf1.'),
-	('224ad38c-ed1e-4916-b82f-8e9aad43e759', 'comptia-security-plus', 'ed564f0c', 'It means c5927754.', 'ed564f0c', 'itmeansc5927754.'),
-	('a2d52825-b619-4424-8114-bc6d139cc7fb', 'comptia-security-plus', '43fa6283', 'It means 9ea80e70.', '43fa6283', 'itmeans9ea80e70.'),
-	('c3be5107-b685-430a-91b3-4382dd3ae145', 'comptia-security-plus', '7bc34620', 'It means e8a3ffab.', '7bc34620', 'itmeanse8a3ffab.'),
-	('06fc4e82-9b33-4ecb-a525-12ad0741c0e2', 'comptia-security-plus', 'b059f887', 'It means 129d0fc0.', 'b059f887', 'itmeans129d0fc0.'),
-	('19787842-b5ff-4eaa-a675-dee6ee2df3f3', 'comptia-security-plus', '7596e851', 'It means 5d21ed2b.', '7596e851', 'itmeans5d21ed2b.'),
-	('0edbe138-ae83-46a8-a30c-4eb109f4962b', 'comptia-security-plus', '39f883b2', 'It means ff3614d9.', '39f883b2', 'itmeansff3614d9.'),
-	('327ca237-cf1f-465c-b8b7-0f5aea682277', 'comptia-security-plus', 'a1a363b6', 'It means 357d116c.', 'a1a363b6', 'itmeans357d116c.'),
-	('4170ea9e-12de-49e9-8d5b-f94d2157b11c', 'comptia-security-plus', 'c1f4ce3f', 'It means 79efef5b.', 'c1f4ce3f', 'itmeans79efef5b.'),
-	('e0947782-1f00-434e-b164-ef90e8078b70', 'comptia-security-plus', '1c0668bb', 'It means d5c0678d.', '1c0668bb', 'itmeansd5c0678d.'),
-	('2d1c7570-0616-4a5a-9ff0-d1c2b0f69635', 'comptia-security-plus', '57bf49c1', 'It means f3c0db2c.', '57bf49c1', 'itmeansf3c0db2c.'),
-	('29f142ab-7c5d-458e-8d8e-0d6d621c49fb', 'comptia-security-plus', '6cf63717', 'It means 00047a11.', '6cf63717', 'itmeans00047a11.'),
-	('333f5fef-3fbe-41ae-bd84-59bbc3c483ec', 'comptia-security-plus', 'c1a708c2', 'It means e9f1849c.', 'c1a708c2', 'itmeanse9f1849c.'),
-	('5645f8f7-d3d1-42f0-add3-c25291370876', 'comptia-security-plus', 'c3e1ff54', 'It means b5442216.', 'c3e1ff54', 'itmeansb5442216.'),
-	('76ea66c2-8d9c-4aa6-89c0-126b949d291f', 'comptia-security-plus', '1a57390c', 'It means 0c847543.', '1a57390c', 'itmeans0c847543.'),
-	('781c4a05-a74c-4530-afb6-f02e09f225e4', 'comptia-security-plus', '568a2925', 'It means 0e36d53b.', '568a2925', 'itmeans0e36d53b.'),
-	('2997fcc7-0a44-4029-b69d-20ca17458730', 'comptia-security-plus', 'f830b008', 'It means 6dab6ad2.', 'f830b008', 'itmeans6dab6ad2.'),
-	('d640300c-35be-459e-91ce-2de789d90b11', 'comptia-security-plus', '5ff4a491', 'It means ccd9e5ca.', '5ff4a491', 'itmeansccd9e5ca.'),
-	('357d8981-4327-428a-8320-246cd75a7e47', 'comptia-security-plus', '7a73df6c', 'It means 459375dc.', '7a73df6c', 'itmeans459375dc.'),
-	('d19d23a2-75ea-42e6-9a23-b95fc5c4ee4f', 'comptia-security-plus', '1b671673', 'It means 8cbc3f99.', '1b671673', 'itmeans8cbc3f99.'),
-	('c69511a7-1ab7-4d3f-a1ad-f2dac9dda35a', 'comptia-security-plus', 'b5cd868d', 'It means 553677cc.', 'b5cd868d', 'itmeans553677cc.'),
-	('928bd5f6-198b-4d75-9969-b1e9b1f8dd51', 'comptia-security-plus', '9013797c', 'It means 78436410.', '9013797c', 'itmeans78436410.'),
-	('e2c9066b-90cd-4d9d-a667-d13067205ce6', 'comptia-security-plus', 'd6f687a0', 'It means 937fb648.', 'd6f687a0', 'itmeans937fb648.'),
-	('5914b370-b6ee-4432-a950-83d4bdfc7a29', 'comptia-security-plus', '9d2a2e8f', 'It means ad98501e.', '9d2a2e8f', 'itmeansad98501e.'),
-	('e99e2c39-55e9-4ae0-9acc-99426c4897fd', 'comptia-security-plus', '9772cb34', 'It means 6f47b328.', '9772cb34', 'itmeans6f47b328.'),
-	('a418d1d9-634d-4710-98a2-00793adf0266', 'comptia-security-plus', 'f4be146a', 'It means afa2aad9.', 'f4be146a', 'itmeansafa2aad9.'),
-	('f1159cef-8cf3-4eff-8aa7-ad70cac443f4', 'comptia-security-plus', '8f42f318', 'It means b151307d.', '8f42f318', 'itmeansb151307d.'),
-	('25ea17be-8f68-4131-a99a-c688bbfb8e8f', 'comptia-security-plus', 'c95c9a94', 'It means ae254f1a.', 'c95c9a94', 'itmeansae254f1a.'),
-	('354ccc3d-2dcd-4327-97cf-28ccdd01ae45', 'comptia-security-plus', '07ba7aa3', 'It means 40db9334.', '07ba7aa3', 'itmeans40db9334.'),
-	('19d24144-3b3e-42a1-9d89-8afc9786a080', 'comptia-security-plus', '32e42a4d', 'It means fb6b2f1c.', '32e42a4d', 'itmeansfb6b2f1c.'),
-	('91f02040-a86f-4bbe-afa0-0e84830cc022', 'comptia-security-plus', '169a1a19', 'It means 0296f9db.', '169a1a19', 'itmeans0296f9db.'),
-	('643c1231-a7e6-4ecb-b2f2-990163075c50', 'comptia-security-plus', '558e7f05', 'It means 57248f01.', '558e7f05', 'itmeans57248f01.'),
-	('0d06d5f2-4ad8-4f25-ade0-92d821c1bebf', 'comptia-security-plus', '52689c9d', 'It means 480fbe0d.', '52689c9d', 'itmeans480fbe0d.'),
-	('c82400f3-1bd0-4acd-b9c5-0bcd4e170e9b', 'comptia-security-plus', 'f2a316aa', 'It means b7d40007.', 'f2a316aa', 'itmeansb7d40007.'),
-	('68c332a0-cd95-460d-b1a3-4d2bd2f2e3cc', 'comptia-security-plus', '634bb1d7', 'It means 5c3dc120.', '634bb1d7', 'itmeans5c3dc120.'),
-	('beaa4e9d-a8e5-4d34-81bb-b9f502e40de1', 'comptia-security-plus', '6389db8a', 'It means 7d7b87de.', '6389db8a', 'itmeans7d7b87de.'),
-	('fb3df4b1-fd85-4d26-a93c-cca3820ba429', 'comptia-security-plus', 'b0665fcf', 'It means dab00602.', 'b0665fcf', 'itmeansdab00602.'),
-	('315e5f3b-150f-4a5d-b908-6da4941b744a', 'comptia-security-plus', '9f036327', 'It means 4fd1dc5c.', '9f036327', 'itmeans4fd1dc5c.'),
-	('22c0d886-7c78-47c1-b3a7-9f38b5068320', 'comptia-security-plus', '628f3706', 'It means aed41bc8.', '628f3706', 'itmeansaed41bc8.'),
-	('99b49b69-465d-4b01-92ef-60adc9ceb5e8', 'comptia-security-plus', 'bbae4de5', 'It means b26d5d48.', 'bbae4de5', 'itmeansb26d5d48.'),
-	('0e84e929-00af-4868-97d5-67332eda4cb5', 'comptia-security-plus', 'a7e16d25', 'It means 4d1dbb4c.', 'a7e16d25', 'itmeans4d1dbb4c.'),
-	('f02bf393-7a7d-4239-ad52-582ff6d4d96d', 'comptia-security-plus', 'bf681545', 'It means 8725b903.', 'bf681545', 'itmeans8725b903.'),
-	('bf7e653a-2dc8-4977-aaee-700e41f9d58f', 'comptia-security-plus', '7f0eba2b', 'It means 9c91af8e.', '7f0eba2b', 'itmeans9c91af8e.'),
-	('472c452d-d159-4877-9e99-c2eb80d009c7', 'comptia-security-plus', 'b8adf36e', 'It means d45bda32.', 'b8adf36e', 'itmeansd45bda32.'),
-	('1f607ee0-5347-4f2f-9e0b-73f66e21470d', 'comptia-security-plus', '9d835263', 'It means ce8a576a.', '9d835263', 'itmeansce8a576a.'),
-	('2c317bf4-04ec-46a1-a166-384be5eeb1a3', 'comptia-security-plus', 'dba7b39a', 'It means a037faee.', 'dba7b39a', 'itmeansa037faee.'),
-	('45063139-66c2-48ae-b248-a1debd7e3eeb', 'comptia-security-plus', 'be82830a', 'It means 346a4c0b.', 'be82830a', 'itmeans346a4c0b.');
+	('d5ed33ca-45b0-4182-a2c3-20f1383d6d8a', 'comptia-security-plus', '0607415a', 'It means ebee3c13.', '0607415a', 'itmeansebee3c13.'),
+	('7af15153-6647-46a7-873a-fc17ea48be9a', 'comptia-security-plus', '73465928', 'It means 0cbda429.', '73465928', 'itmeans0cbda429.'),
+	('0356dcee-cb10-4cb5-bc83-1db934751a1d', 'comptia-security-plus', '7b8e6ca3', 'It means e0886f86.', '7b8e6ca3', 'itmeanse0886f86.'),
+	('a11bb58d-07f8-4a97-886d-e6636bb742e7', 'comptia-security-plus', '31baa823', 'It means 70f29caf.', '31baa823', 'itmeans70f29caf.'),
+	('0beb09c5-e017-4a6e-b92c-74e88368ff2d', 'comptia-security-plus', '4ec2f457', 'It means 4fe30ade.', '4ec2f457', 'itmeans4fe30ade.'),
+	('0f61fcc9-096f-41a1-95c0-7d8b434dd56a', 'comptia-security-plus', '6859d049', 'It means 010c45b3.', '6859d049', 'itmeans010c45b3.'),
+	('fe3c4631-d815-46a2-8cff-c825a85eee45', 'comptia-security-plus', '71db9115', 'It means a6594d1f.', '71db9115', 'itmeansa6594d1f.'),
+	('5b881ab2-a017-46ad-ac35-e355ce3004c0', 'comptia-security-plus', '4c6803a3', 'It means 546c43d7.', '4c6803a3', 'itmeans546c43d7.'),
+	('cbfa1e62-a8b6-477b-a2be-96123c2c99db', 'comptia-security-plus', '888e30ef', 'It means c8fd96ab.', '888e30ef', 'itmeansc8fd96ab.'),
+	('74f1a701-01d4-444f-ad8f-37106f374a0a', 'comptia-security-plus', '63e7b791', 'It means 0fcd8023.', '63e7b791', 'itmeans0fcd8023.'),
+	('77a8192e-9320-4da6-90ef-949f7e5473e2', 'comptia-security-plus', '966b3543', 'It means 87249efb.', '966b3543', 'itmeans87249efb.'),
+	('9a120b98-219e-421f-8733-4ca61ad693ca', 'comptia-security-plus', '608609b7', 'It means 2b64ba62.', '608609b7', 'itmeans2b64ba62.'),
+	('eeee663b-fb69-4734-b22c-46d4dcb6a2b3', 'comptia-security-plus', 'd3dd179a', 'It means b48c630a.', 'd3dd179a', 'itmeansb48c630a.'),
+	('dc1fe02a-0877-4ac5-b540-90c7752854f5', 'comptia-security-plus', 'b178a06d', 'It means 996762a2.', 'b178a06d', 'itmeans996762a2.'),
+	('75d7c45f-7d4b-4e6c-a70d-d4650e4cfc3a', 'comptia-security-plus', '7610c2be', 'It means 169cd445.', '7610c2be', 'itmeans169cd445.'),
+	('7e4fe9e7-1441-4c87-82c9-06413c00906a', 'comptia-security-plus', 'cc0bdf9d', 'It means d865fd6d.', 'cc0bdf9d', 'itmeansd865fd6d.'),
+	('ef0cfde1-e4f0-4e5b-95ec-54a72455f910', 'comptia-security-plus', '55d820bc', 'It means e8ac4c94.', '55d820bc', 'itmeanse8ac4c94.'),
+	('fc2c750d-b788-4e97-a372-7843297b5e06', 'comptia-security-plus', 'd455ced6', 'It means 38afedb1.', 'd455ced6', 'itmeans38afedb1.'),
+	('a0fb09e1-a7f5-4778-a932-386dfa5477f3', 'comptia-security-plus', 'e742a143', 'It means 69bfe217.', 'e742a143', 'itmeans69bfe217.'),
+	('9a7d4ac1-8b4d-4984-a1b5-e98d97658c11', 'comptia-security-plus', '0fddf07c', 'It means 5aa3275b.', '0fddf07c', 'itmeans5aa3275b.'),
+	('cfa7a1b5-f309-4ac1-b820-c6b7abe33525', 'comptia-security-plus', '1fdd1bf1', 'It means 1bca0e97.', '1fdd1bf1', 'itmeans1bca0e97.'),
+	('00e1c725-16ec-49f4-b040-465176ba6595', 'comptia-security-plus', 'ab17241b', 'It means c5e97d49.', 'ab17241b', 'itmeansc5e97d49.'),
+	('b62c405c-5d6b-4eb0-a3d4-1ce5e8aecc6c', 'comptia-security-plus', '0c5191ea', 'It means 5187dd59.', '0c5191ea', 'itmeans5187dd59.'),
+	('14188f43-c0ef-4753-86d5-1d90c2234a32', 'comptia-security-plus', '659a57b4', 'It means dc58b40c.', '659a57b4', 'itmeansdc58b40c.'),
+	('82731fa0-c253-4b68-a8bd-114f8b8caeb1', 'comptia-security-plus', '368fdec0', 'It means d1e15f6e.', '368fdec0', 'itmeansd1e15f6e.'),
+	('d6ae884e-6f43-46a4-a7fe-d0b1b704ea50', 'comptia-security-plus', 'fd28fe3b', 'It means e8c20750.', 'fd28fe3b', 'itmeanse8c20750.'),
+	('2169bf4b-0a3c-41c8-8c35-5e6aa220cda7', 'comptia-security-plus', '75245e09', 'It means b6e415c7.', '75245e09', 'itmeansb6e415c7.'),
+	('9a223ceb-bd2d-422e-900c-e3fdfb96df4c', 'comptia-security-plus', '8c2c3733', 'It means 922fd8ea.', '8c2c3733', 'itmeans922fd8ea.'),
+	('3c5cd126-9fe0-43ee-af6f-d9a11ed68790', 'comptia-security-plus', '5eb9d144', 'It means 537c58ba.', '5eb9d144', 'itmeans537c58ba.'),
+	('670c3119-bde8-481f-a56e-e977faef4dda', 'comptia-security-plus', '3dcecfcc', 'It means 1f0564ce.', '3dcecfcc', 'itmeans1f0564ce.'),
+	('2d1b2b08-550f-482a-a2fd-a4dc1f51535b', 'comptia-security-plus', '715b1298', 'It means 0f90c6b9.', '715b1298', 'itmeans0f90c6b9.'),
+	('8e850a2e-b90d-49eb-af8d-e61d7d960329', 'comptia-security-plus', '125d09cf', 'It means 892092c2.', '125d09cf', 'itmeans892092c2.'),
+	('262b2e15-94ec-4927-8786-e1dedd0ecdb3', 'comptia-security-plus', 'a4dd9426', 'It means c9f12251.', 'a4dd9426', 'itmeansc9f12251.'),
+	('218220fe-5fcb-414f-8984-d83122f2a745', 'comptia-security-plus', '34810f65', 'It means 9f198f57.', '34810f65', 'itmeans9f198f57.'),
+	('430758df-8095-4a35-b55f-24b7af73a1df', 'comptia-security-plus', 'ca70b6cb', 'It means a835359e.', 'ca70b6cb', 'itmeansa835359e.'),
+	('c29cfbd0-e0a6-4a98-8e03-57d30fe1adad', 'comptia-security-plus', 'c0ef7eb5', 'It means 0e9a4831.', 'c0ef7eb5', 'itmeans0e9a4831.'),
+	('45cfadb8-1c66-4db9-ac8a-76dc93295fa1', 'comptia-security-plus', '646ec162', 'It means 1ca84ff0.', '646ec162', 'itmeans1ca84ff0.'),
+	('6cdf7912-9acf-424b-98b5-79d22d3c6368', 'comptia-security-plus', '6939d6b7', 'It means f0fbb654.', '6939d6b7', 'itmeansf0fbb654.'),
+	('809bc411-779e-4f6b-9da3-d33d06375671', 'comptia-security-plus', '37a166fd', 'It means a45f5d8e.', '37a166fd', 'itmeansa45f5d8e.'),
+	('89ccb292-7660-4b48-8d5a-8c0a9584cf24', 'comptia-security-plus', '4cccac1e', 'It means 5e3b3c63.', '4cccac1e', 'itmeans5e3b3c63.'),
+	('31df729f-fe72-4daf-ac29-fb3a5cace173', 'comptia-security-plus', '9a01f521', 'It means 4e1a899e.', '9a01f521', 'itmeans4e1a899e.'),
+	('71b0086b-2f1c-4312-afe0-490f926013ba', 'comptia-security-plus', 'b2b3913d', 'It means 3d35b362.', 'b2b3913d', 'itmeans3d35b362.'),
+	('1aaeb06b-cd2c-4ae6-ab54-375e35272ae8', 'comptia-security-plus', '061fc562', 'It means 8174c2ee.', '061fc562', 'itmeans8174c2ee.'),
+	('975c5b92-ff21-4d12-90ec-827be241376b', 'comptia-security-plus', '8446d796', 'It means ceeeb716.', '8446d796', 'itmeansceeeb716.'),
+	('71d44d6b-ba2e-4968-be59-2c6d894cd3b7', 'comptia-security-plus', '81ce56a8', 'It means 2adfae42.', '81ce56a8', 'itmeans2adfae42.'),
+	('0212e3f9-b738-4f3c-8a3e-4a903605c741', 'comptia-security-plus', '12a34d5b', 'It means f3675077.', '12a34d5b', 'itmeansf3675077.'),
+	('46881274-5c91-4fd4-8c2e-cb1c6c9893a9', 'comptia-security-plus', 'd047a905', 'It means 398a171a.', 'd047a905', 'itmeans398a171a.'),
+	('3f2864fb-32fd-4e35-9c80-77895a3e7000', 'comptia-security-plus', 'f722c1ee', 'It means 4b13a133.', 'f722c1ee', 'itmeans4b13a133.'),
+	('de2d6080-753f-4161-a098-33db16304032', 'comptia-security-plus', 'adcea5a8', 'It means 9dda2c30.', 'adcea5a8', 'itmeans9dda2c30.'),
+	('812524d8-b3c9-48fa-91a9-e9ade90af743', 'comptia-security-plus', '290a35a4', 'It means 81e6bd0a.', '290a35a4', 'itmeans81e6bd0a.');
 INSERT INTO public.images VALUES
-	('f2e8584a-5fa4-4c50-a5f2-559f031f122a', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'avatar', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080140014003012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec06a9430000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000007fffd9', 1, '2027-01-08 02:35:47.489122+00'),
-	('19113996-7f21-4c8a-b4cf-6919a5af2de2', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'post', '7945afc8-3eff-450c-96b1-776cc4a1bada', '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:35:47.557463+00'),
-	('dcbc589a-3181-494f-894b-12d14fac226b', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'upload', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:35:48.381749+00');
+	('95fc3565-1f9c-4cad-bb5a-864a6b2f2ba4', '68a4d7fc-8d19-4208-938d-382f51086de1', 'avatar', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080140014003012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec06a9430000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000007fffd9', 1, '2027-01-08 02:41:18.996084+00'),
+	('65935cda-e827-40bc-b276-08964c3bc353', '68a4d7fc-8d19-4208-938d-382f51086de1', 'post', 'fe495a73-8809-4f7f-a876-b63502478f56', '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:41:19.097927+00'),
+	('bf961663-3321-496b-88a2-3bb3753d9e2d', '68a4d7fc-8d19-4208-938d-382f51086de1', 'upload', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:41:20.559779+00');
 INSERT INTO public.instances VALUES
-	('32341ab03a0b', 1799375749091, false, NULL, NULL);
+	('3c17fabc59d1', 1799376081156, false, NULL, NULL);
 INSERT INTO public.kysely_migration VALUES
-	('001_catalog.sql', '2027-01-08T02:35:42.019Z'),
-	('002_accounts.sql', '2027-01-08T02:35:42.117Z'),
-	('003_questions.sql', '2027-01-08T02:35:42.229Z'),
-	('004_generation.sql', '2027-01-08T02:35:42.310Z'),
-	('005_practice.sql', '2027-01-08T02:35:42.500Z'),
-	('006_votes.sql', '2027-01-08T02:35:42.560Z'),
-	('007_battles.sql', '2027-01-08T02:35:42.649Z'),
-	('008_seasons.sql', '2027-01-08T02:35:42.717Z'),
-	('009_community.sql', '2027-01-08T02:35:42.917Z'),
-	('010_plans.sql', '2027-01-08T02:35:42.937Z'),
-	('011_study.sql', '2027-01-08T02:35:42.971Z');
+	('001_catalog.sql', '2027-01-08T02:41:06.247Z'),
+	('002_accounts.sql', '2027-01-08T02:41:06.387Z'),
+	('003_questions.sql', '2027-01-08T02:41:06.486Z'),
+	('004_generation.sql', '2027-01-08T02:41:06.608Z'),
+	('005_practice.sql', '2027-01-08T02:41:06.729Z'),
+	('006_votes.sql', '2027-01-08T02:41:06.810Z'),
+	('007_battles.sql', '2027-01-08T02:41:06.866Z'),
+	('008_seasons.sql', '2027-01-08T02:41:06.931Z'),
+	('009_community.sql', '2027-01-08T02:41:07.156Z'),
+	('010_plans.sql', '2027-01-08T02:41:07.226Z'),
+	('011_study.sql', '2027-01-08T02:41:07.281Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.messages VALUES
-	('0dcb3cdb-0405-4142-9377-f9dced74e5df', '785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', 1, '3b9e6f93-4fcf-4665-bf35-8185196a739e', NULL, 'A vesper-only message', false, '2027-01-12 12:00:02.814+00', '244575'),
-	('30ce2a69-4142-478f-916e-0ea101647f7a', '785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', 2, 'd31922c6-563b-4f27-a113-528562ddeca2', NULL, 'A reply', false, '2027-01-12 12:00:02.886+00', '244579'),
-	('8411c246-5176-4bf1-ab63-89de1222fa13', 'a06d04b4-1f99-4cda-92f4-555536bd5630', 1, '3b9e6f93-4fcf-4665-bf35-8185196a739e', NULL, 'Hello from Vesper', false, '2027-01-12 12:00:02.975+00', '244591');
+	('2fb876b1-0605-44fa-aef5-c9789d4554f6', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A vesper-only message', false, '2027-01-12 12:00:06.693+00', '273677'),
+	('2d8a0346-4d96-443c-a045-bd755de68fcf', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'A reply', false, '2027-01-12 12:00:06.819+00', '273713'),
+	('7f5cd3e5-7208-4a8d-b29c-c8d3c956831c', 'f2d6c7eb-fff3-42ce-ae87-6f1689e96f92', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'Hello from Vesper', false, '2027-01-12 12:00:07.018+00', '273759');
 INSERT INTO public.model_usage VALUES
 	('2027-01-08', 'comptia-security-plus', 'define', false, 2, 0, 200, 20);
 INSERT INTO public.post_likes VALUES
-	('e8735ab8-608a-4892-8c23-a2e3a52d8f89', '3b9e6f93-4fcf-4665-bf35-8185196a739e');
+	('2ef72d9e-c752-48a6-b773-255a57536cad', '68a4d7fc-8d19-4208-938d-382f51086de1');
 INSERT INTO public.posts OVERRIDING SYSTEM VALUE VALUES
-	('7945afc8-3eff-450c-96b1-776cc4a1bada', 1, '3b9e6f93-4fcf-4665-bf35-8185196a739e', NULL, 'A post by Vesper', 0, 1, false, '2027-01-12 12:00:02.418+00'),
-	('e8735ab8-608a-4892-8c23-a2e3a52d8f89', 2, 'd31922c6-563b-4f27-a113-528562ddeca2', NULL, 'A post by a friend', 1, 1, false, '2027-01-12 12:00:02.478+00');
+	('fe495a73-8809-4f7f-a876-b63502478f56', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A post by Vesper', 0, 1, false, '2027-01-12 12:00:05.948+00'),
+	('2ef72d9e-c752-48a6-b773-255a57536cad', 2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'A post by a friend', 1, 1, false, '2027-01-12 12:00:06.061+00');
 INSERT INTO public.practice_sessions VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '2e54d9ef-f2dc-4983-8962-6556d8153c80', 'comptia-security-plus', NULL, '{4e901cf1-b6ad-4503-a9dd-031d01aeee80,1d1babee-30ed-4d21-9555-1c89e65d9a10,dd8d38cf-9894-4ce7-b14c-8ba77cfef9b8,d38e00e1-62f1-4963-ac1f-101a0c6c3603,cf96ef23-404b-48c4-88e6-67a162802203,7567e499-20df-42a4-8c3a-3ff181c8835a,c5ac2031-703c-42cb-b94f-1b8d3dbe81a7,2e64931f-c841-4d2e-8c50-27caabb601f2,58d282a4-6964-4e45-a34a-dbad79b89c95,cff6c948-2e39-459a-b5e6-a4ac0079383e}', false, '2027-01-12 12:00:00.968+00', '2027-01-12', '2027-01-12 12:00:01.061+00', 1);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', 'comptia-security-plus', NULL, '{cb075377-d381-4ef8-aa4f-501ce1a71d49,426c13d2-d7d1-4d99-8668-2b2de7af9637,bdbcdef3-54fb-4c4a-b87b-239b7c477311,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,18a5784d-f124-43d3-97a2-f9c9dbdcd6ce,160e39b5-c691-4d8f-9327-69e03147e139,ace2d03d-3833-4b0c-b187-b813c6e8197e,1bc12f97-ea92-499b-8eb5-b126c573fdb7,96c02877-8f43-4164-9cbd-f9299d5ed9b3,dd0802ba-ea29-4736-8015-437d38a621ff}', false, '2027-01-12 12:00:03.261+00', '2027-01-12', '2027-01-12 12:00:03.467+00', 1);
 INSERT INTO public.questions VALUES
-	('82717bc4-7807-4436-a726-22cf0558cac6', 'comptia-security-plus', '70547c76-0a7f-432f-8587-99efd2a72288', 'control categories and types', 'Sample question 82717bc4?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 82717bc4.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 0),
-	('1d1babee-30ed-4d21-9555-1c89e65d9a10', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', 'threat actors and their motives', 'Sample question 1d1babee?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 1d1babee.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 1),
-	('d38e00e1-62f1-4963-ac1f-101a0c6c3603', 'comptia-security-plus', 'b95d82b6-66a2-48df-8b08-53e670cccdb4', 'cloud, IoT and industrial architecture trade-offs', 'Sample question d38e00e1?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation d38e00e1.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 2),
-	('cf96ef23-404b-48c4-88e6-67a162802203', 'comptia-security-plus', '80a7bc34-b322-4918-b97e-3a26777dc350', 'secure baselines for wireless and mobile', 'Sample question cf96ef23?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation cf96ef23.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 3),
-	('dd8d38cf-9894-4ce7-b14c-8ba77cfef9b8', 'comptia-security-plus', '22accea5-5680-4672-aee1-4412b9b16d1c', 'policies, standards and governance roles', 'Sample question dd8d38cf?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation dd8d38cf.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 4),
-	('7567e499-20df-42a4-8c3a-3ff181c8835a', 'comptia-security-plus', '70547c76-0a7f-432f-8587-99efd2a72288', 'control categories and types', 'Sample question 7567e499?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 7567e499.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 5),
-	('58d282a4-6964-4e45-a34a-dbad79b89c95', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', 'threat actors and their motives', 'Sample question 58d282a4?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation 58d282a4.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 6),
-	('cff6c948-2e39-459a-b5e6-a4ac0079383e', 'comptia-security-plus', '80a7bc34-b322-4918-b97e-3a26777dc350', 'secure baselines for wireless and mobile', 'Sample question cff6c948?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation cff6c948.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 8),
-	('2e64931f-c841-4d2e-8c50-27caabb601f2', 'comptia-security-plus', '22accea5-5680-4672-aee1-4412b9b16d1c', 'policies, standards and governance roles', 'Sample question 2e64931f?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 2e64931f.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 9),
-	('abb4417f-ef8a-42a3-a642-1eb7d230e385', 'comptia-security-plus', '70547c76-0a7f-432f-8587-99efd2a72288', 'control categories and types', 'Sample question abb4417f?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation abb4417f.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 10),
-	('c5ac2031-703c-42cb-b94f-1b8d3dbe81a7', 'comptia-security-plus', '2c6ab6bb-5d30-422d-9c8d-45034f071772', 'threat actors and their motives', 'Sample question c5ac2031?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation c5ac2031.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 11),
-	('4e901cf1-b6ad-4503-a9dd-031d01aeee80', 'comptia-security-plus', 'b95d82b6-66a2-48df-8b08-53e670cccdb4', 'cloud, IoT and industrial architecture trade-offs', 'Sample question 4e901cf1?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation 4e901cf1.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 1, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:35:45.285458+00', 7);
+	('73d5a710-459d-4ce1-ab37-f27bdaab06dc', 'comptia-security-plus', 0, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 73d5a710?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 73d5a710.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('96c02877-8f43-4164-9cbd-f9299d5ed9b3', 'comptia-security-plus', 1, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question 96c02877?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 96c02877.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', 'comptia-security-plus', 3, '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 'Sample question 18a5784d?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation 18a5784d.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('1bc12f97-ea92-499b-8eb5-b126c573fdb7', 'comptia-security-plus', 4, 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 'Sample question 1bc12f97?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 1bc12f97.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('4eea2edb-07d8-474b-9c4a-f8580c3a6f57', 'comptia-security-plus', 5, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 4eea2edb?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 4eea2edb.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('ace2d03d-3833-4b0c-b187-b813c6e8197e', 'comptia-security-plus', 6, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question ace2d03d?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation ace2d03d.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('f996b7ba-e9d1-4b07-8674-4076ab34ac5a', 'comptia-security-plus', 7, '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 'Sample question f996b7ba?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation f996b7ba.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('dd0802ba-ea29-4736-8015-437d38a621ff', 'comptia-security-plus', 8, '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 'Sample question dd0802ba?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation dd0802ba.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('bdbcdef3-54fb-4c4a-b87b-239b7c477311', 'comptia-security-plus', 9, 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 'Sample question bdbcdef3?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation bdbcdef3.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('160e39b5-c691-4d8f-9327-69e03147e139', 'comptia-security-plus', 10, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 160e39b5?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation 160e39b5.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('426c13d2-d7d1-4d99-8668-2b2de7af9637', 'comptia-security-plus', 11, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question 426c13d2?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation 426c13d2.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
+	('cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', 2, '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 'Sample question cb075377?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation cb075377.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 1, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00');
 INSERT INTO public.rank_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'comptia-security-plus', '2027-W01', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 1516, 1, 0, 0),
-	(2, 'comptia-security-plus', '2027-W01', 'd31922c6-563b-4f27-a113-528562ddeca2', 1484, 0, 1, 0),
-	(6, 'comptia-security-plus', '2027-W02', 'd31922c6-563b-4f27-a113-528562ddeca2', 1469, 0, 2, 0),
-	(5, 'comptia-security-plus', '2027-W02', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 1531, 2, 0, 0);
+	(2, 'comptia-security-plus', '2027-W01', '68a4d7fc-8d19-4208-938d-382f51086de1', 1516, 1, 0, 0),
+	(1, 'comptia-security-plus', '2027-W01', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 1484, 0, 1, 0),
+	(5, 'comptia-security-plus', '2027-W02', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 1469, 0, 2, 0),
+	(6, 'comptia-security-plus', '2027-W02', '68a4d7fc-8d19-4208-938d-382f51086de1', 1531, 2, 0, 0);
 INSERT INTO public.rating_changes OVERRIDING SYSTEM VALUE VALUES
-	('afb71eaa-225d-4449-bba5-e5450f1a46f6', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', '2027-W01', 1, '2027-01-05 00:00:00+00', 1500, 1516),
-	('afb71eaa-225d-4449-bba5-e5450f1a46f6', 'd31922c6-563b-4f27-a113-528562ddeca2', 'comptia-security-plus', '2027-W01', 2, '2027-01-05 00:00:00+00', 1500, 1484),
-	('a020a6da-1713-4ee2-993a-e81639a2e257', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', '2027-W02', 3, '2027-01-12 12:00:03.325+00', 1500, 1516),
-	('a020a6da-1713-4ee2-993a-e81639a2e257', 'd31922c6-563b-4f27-a113-528562ddeca2', 'comptia-security-plus', '2027-W02', 4, '2027-01-12 12:00:03.325+00', 1500, 1484),
-	('b98f6843-c4e7-4d86-9d08-da4eae4ff7a7', 'd31922c6-563b-4f27-a113-528562ddeca2', 'comptia-security-plus', '2027-W02', 5, '2027-01-12 12:00:03.482+00', 1484, 1469),
-	('b98f6843-c4e7-4d86-9d08-da4eae4ff7a7', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', '2027-W02', 6, '2027-01-12 12:00:03.482+00', 1516, 1531);
+	('3049510c-6b53-431f-ba19-527c46459a5d', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W01', 1, '2027-01-05 00:00:00+00', 1500, 1516),
+	('3049510c-6b53-431f-ba19-527c46459a5d', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W01', 2, '2027-01-05 00:00:00+00', 1500, 1484),
+	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W02', 3, '2027-01-12 12:00:07.453+00', 1500, 1516),
+	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W02', 4, '2027-01-12 12:00:07.453+00', 1500, 1484),
+	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W02', 5, '2027-01-12 12:00:07.605+00', 1484, 1469),
+	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W02', 6, '2027-01-12 12:00:07.605+00', 1516, 1531);
 INSERT INTO public.rating_counts OVERRIDING SYSTEM VALUE VALUES
 	('comptia-security-plus', '2027-W01', 1516, 1, 1),
 	('comptia-security-plus', '2027-W01', 1484, 2, 1),
@@ -1312,37 +1405,48 @@ INSERT INTO public.rating_counts OVERRIDING SYSTEM VALUE VALUES
 	('comptia-security-plus', '2027-W02', 1516, 3, 0),
 	('comptia-security-plus', '2027-W02', 1531, 6, 1);
 INSERT INTO public.read_marks VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '785af2f4-6822-4cfd-ae53-ef1a6ab1f3a8', 2);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 2);
 INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES
-	(1, '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'e8735ab8-608a-4892-8c23-a2e3a52d8f89', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:02.695+00'),
-	(2, 'd31922c6-563b-4f27-a113-528562ddeca2', '7945afc8-3eff-450c-96b1-776cc4a1bada', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:02.736+00');
+	(1, '68a4d7fc-8d19-4208-938d-382f51086de1', '2ef72d9e-c752-48a6-b773-255a57536cad', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:06.42+00'),
+	(2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'fe495a73-8809-4f7f-a876-b63502478f56', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:06.493+00');
 INSERT INTO public.review_items VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '4e901cf1-b6ad-4503-a9dd-031d01aeee80', 'comptia-security-plus', 0, '2027-01-13 12:00:00.968+00', '2027-01-13');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', 0, '2027-01-13 12:00:03.261+00', '2027-01-13');
 INSERT INTO public.sections VALUES
-	('22accea5-5680-4672-aee1-4412b9b16d1c', 'comptia-security-plus', 'Security Program Management and Oversight', 4, 20, '{"policies, standards and governance roles","risk analysis with SLE, ARO and ALE","vendor risk and agreement types","compliance and privacy duties","audits and penetration test types","awareness training"}', true),
-	('2c6ab6bb-5d30-422d-9c8d-45034f071772', 'comptia-security-plus', 'Threats, Vulnerabilities, and Mitigations', 1, 22, '{"threat actors and their motives","social engineering and attack vectors","application, cloud and supply chain weaknesses","indicators of malware, network and password attacks","segmentation, patching and hardening"}', true),
-	('70547c76-0a7f-432f-8587-99efd2a72288', 'comptia-security-plus', 'General Security Concepts', 0, 12, '{"control categories and types","CIA triad, AAA and non-repudiation","zero trust control and data planes","security impact of change management","PKI, encryption, hashing and digital signatures"}', true),
-	('80a7bc34-b322-4918-b97e-3a26777dc350', 'comptia-security-plus', 'Security Operations', 3, 28, '{"secure baselines for wireless and mobile","asset and vulnerability management","SIEM, EDR and DLP monitoring","SSO, MFA and privileged access","automation and orchestration","incident response, forensics and log sources"}', true),
-	('b95d82b6-66a2-48df-8b08-53e670cccdb4', 'comptia-security-plus', 'Security Architecture', 2, 18, '{"cloud, IoT and industrial architecture trade-offs","firewall, IPS and proxy placement","VPN, SD-WAN and SASE","data classification and protection methods","high availability, backups and recovery sites"}', true);
+	('3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'comptia-security-plus', 'General Security Concepts', 0, 12, '{"control categories and types","CIA triad, AAA and non-repudiation","zero trust control and data planes","security impact of change management","PKI, encryption, hashing and digital signatures"}', true),
+	('58b7ed5c-0333-4314-8dbe-ed7167735316', 'comptia-security-plus', 'Security Architecture', 2, 18, '{"cloud, IoT and industrial architecture trade-offs","firewall, IPS and proxy placement","VPN, SD-WAN and SASE","data classification and protection methods","high availability, backups and recovery sites"}', true),
+	('676a242f-d6af-43b8-bb3b-d9a980205b09', 'comptia-security-plus', 'Security Operations', 3, 28, '{"secure baselines for wireless and mobile","asset and vulnerability management","SIEM, EDR and DLP monitoring","SSO, MFA and privileged access","automation and orchestration","incident response, forensics and log sources"}', true),
+	('7e6ebf52-d947-4b71-a68e-1aad30349a35', 'comptia-security-plus', 'Threats, Vulnerabilities, and Mitigations', 1, 22, '{"threat actors and their motives","social engineering and attack vectors","application, cloud and supply chain weaknesses","indicators of malware, network and password attacks","segmentation, patching and hardening"}', true),
+	('e38db790-c6d7-4938-901d-6f402b2f1584', 'comptia-security-plus', 'Security Program Management and Oversight', 4, 20, '{"policies, standards and governance roles","risk analysis with SLE, ARO and ALE","vendor risk and agreement types","compliance and privacy duties","audits and penetration test types","awareness training"}', true);
 INSERT INTO public.seen_questions VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'comptia-security-plus', 0, B'0111111111010000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', 0, B'0111101111110000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
 INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES
-	(1, '\x22fced66b4413533fe6a20d277fb73d79fca6cefe9bd60cfe40253ebd8589421', '\xb1d7d2584cd821830c643fcf35270ca58e93a4e4e0b5b4a0f725232771853fd4', 1, true, '2027-01-08 02:35:45.568948+00');
+	(1, '\xe935504cf19ed2e3f141df5d1556542c68fc8baa8fc52de2012427d509c413a2', '\xe5b17e1b8393a39a7b8cd8f6a011860dfaf09ade70059f79ac6615c0a42b094e', 1, true, '2027-01-08 02:41:14.428023+00');
 INSERT INTO public.social_identities VALUES
-	('test', 'vesper-only', '3b9e6f93-4fcf-4665-bf35-8185196a739e');
+	('test', 'vesper-only', '68a4d7fc-8d19-4208-938d-382f51086de1');
 INSERT INTO public.study_days VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '2027-01-12', 10);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '2027-01-12', 10);
 INSERT INTO public.subscriptions VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '3b9e6f93-4fcf-4665-bf35-8185196a739e', 'lite', 'month', false, 'automatic', '2027-02-12 12:00:00+00', '2027-01-08 02:35:46.039+00', '2027-01-13 12:00:00.892+00');
+	('68a4d7fc-8d19-4208-938d-382f51086de1', '68a4d7fc-8d19-4208-938d-382f51086de1', 'lite', 'month', false, 'automatic', '2027-02-12 12:00:00+00', '2027-01-08 02:41:16.246+00', '2027-01-13 12:00:03.043+00');
+INSERT INTO public.uncounted_answers VALUES
+	('160e39b5-c691-4d8f-9327-69e03147e139'),
+	('f996b7ba-e9d1-4b07-8674-4076ab34ac5a'),
+	('426c13d2-d7d1-4d99-8668-2b2de7af9637'),
+	('ace2d03d-3833-4b0c-b187-b813c6e8197e'),
+	('cb075377-d381-4ef8-aa4f-501ce1a71d49'),
+	('bdbcdef3-54fb-4c4a-b87b-239b7c477311'),
+	('96c02877-8f43-4164-9cbd-f9299d5ed9b3'),
+	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce'),
+	('1bc12f97-ea92-499b-8eb5-b126c573fdb7'),
+	('dd0802ba-ea29-4736-8015-437d38a621ff');
 INSERT INTO public.users VALUES
-	('d31922c6-563b-4f27-a113-528562ddeca2', 'a09da5a7-3cc5-41e4-87a8-2fa5c7e7adae', 'a09da5a7-3cc5-41e4-87a8-2fa5c7e7adae@certspar.test', 'learner', 'Tester A09D', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:35:45.402735+00'),
-	('99997514-f275-424c-af30-d7b0bbc619a5', '5012d1b2-06e8-4a50-b846-45c6dbb987df', '5012d1b2-06e8-4a50-b846-45c6dbb987df@certspar.test', 'learner', 'Tester 5012', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:35:47.384255+00'),
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', 'c02cf5fe-f713-4a39-9cee-c725f8686823', 'vesper-only@certspar.test', 'learner', 'Vesper', '/v1/images/f2e8584a-5fa4-4c50-a5f2-559f031f122a', 'lite', 'month', NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 1, '2027-01-12', NULL, '2027-01-08 02:35:45.34083+00');
+	('0fb05132-f3b2-4e20-bdee-2fdea9573826', '305677bb-3787-44f8-903b-5ca87547befd', '305677bb-3787-44f8-903b-5ca87547befd@certspar.test', 'learner', 'Tester 3056', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:41:13.778705+00'),
+	('0a5f4029-71d0-483e-afea-431ef843734a', '464ff6ce-0233-45c0-bc21-7f7f73b0cc8f', '464ff6ce-0233-45c0-bc21-7f7f73b0cc8f@certspar.test', 'learner', 'Tester 464F', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:41:18.865409+00'),
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'bc3b8025-820d-4855-9e7e-964b64aba604', 'vesper-only@certspar.test', 'learner', 'Vesper', '/v1/images/95fc3565-1f9c-4cad-bb5a-864a6b2f2ba4', 'lite', 'month', NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 1, '2027-01-12', NULL, '2027-01-08 02:41:13.664937+00');
 INSERT INTO public.votes VALUES
-	('3b9e6f93-4fcf-4665-bf35-8185196a739e', '4e901cf1-b6ad-4503-a9dd-031d01aeee80', 'good', NULL, false);
+	('68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'good', NULL, false);
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 1, true);
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 9, true);
+SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 10, true);
 SELECT pg_catalog.setval('public.comments_position_seq', 2, true);
 SELECT pg_catalog.setval('public.dm_activity', 4, true);
 SELECT pg_catalog.setval('public.drafts_id_seq', 1, false);
@@ -1379,6 +1483,8 @@ ALTER TABLE ONLY public.auth_tokens
     ADD CONSTRAINT auth_tokens_pkey PRIMARY KEY (hash);
 ALTER TABLE ONLY public.bank_starts
     ADD CONSTRAINT bank_starts_pkey PRIMARY KEY (visitor, cert_id);
+ALTER TABLE ONLY public.bank_topics
+    ADD CONSTRAINT bank_topics_pkey PRIMARY KEY (cert_id, section_id, topic);
 ALTER TABLE ONLY public.banks
     ADD CONSTRAINT banks_pkey PRIMARY KEY (cert_id);
 ALTER TABLE ONLY public.battle_seats
@@ -1454,6 +1560,8 @@ ALTER TABLE ONLY public.practice_sessions
 ALTER TABLE ONLY public.practice_sessions
     ADD CONSTRAINT practice_sessions_user_id_turn_key UNIQUE (user_id, turn);
 ALTER TABLE ONLY public.questions
+    ADD CONSTRAINT questions_cert_id_slot_key UNIQUE (cert_id, slot);
+ALTER TABLE ONLY public.questions
     ADD CONSTRAINT questions_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.rank_entries
     ADD CONSTRAINT rank_entries_pkey PRIMARY KEY (id);
@@ -1489,6 +1597,8 @@ ALTER TABLE ONLY public.study_days
     ADD CONSTRAINT study_days_pkey PRIMARY KEY (user_id, date);
 ALTER TABLE ONLY public.subscriptions
     ADD CONSTRAINT subscriptions_pkey PRIMARY KEY (user_id);
+ALTER TABLE ONLY public.suspect_keys
+    ADD CONSTRAINT suspect_keys_pkey PRIMARY KEY (question_id);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_auth_id_key UNIQUE (auth_id);
 ALTER TABLE ONLY public.users
@@ -1501,10 +1611,9 @@ CREATE INDEX jobs_main_index ON graphile_worker._private_jobs USING btree (prior
 CREATE INDEX jobs_no_queue_index ON graphile_worker._private_jobs USING btree (priority, run_at) INCLUDE (id, task_id) WHERE ((is_available = true) AND (job_queue_id IS NULL));
 CREATE INDEX ai_exchanges_user_id_asked_on_idx ON public.ai_exchanges USING btree (user_id, asked_on);
 CREATE INDEX ai_exchanges_user_id_question_id_asked_at_idx ON public.ai_exchanges USING btree (user_id, question_id, asked_at) WHERE (state = 'answered'::text);
-CREATE INDEX attempts_question_id_idx ON public.attempts USING btree (question_id);
+CREATE INDEX attempts_question_id_user_id_answered_at_choice_index_corre_idx ON public.attempts USING btree (question_id, user_id, answered_at) INCLUDE (choice_index, correct);
 CREATE INDEX attempts_user_id_cert_id_answered_at_id_section_id_correct_idx ON public.attempts USING btree (user_id, cert_id, answered_at, id) INCLUDE (section_id, correct);
 CREATE INDEX attempts_user_id_mode_answered_at_id_idx ON public.attempts USING btree (user_id, mode, answered_at, id);
-CREATE INDEX attempts_user_id_question_id_idx ON public.attempts USING btree (user_id, question_id);
 CREATE INDEX auth_tokens_user_id_session_id_idx ON public.auth_tokens USING btree (user_id, session_id);
 CREATE INDEX bank_starts_started_at_idx ON public.bank_starts USING btree (started_at);
 CREATE INDEX battle_seats_cert_id_kind_joined_at_idx ON public.battle_seats USING btree (cert_id, kind, joined_at) WHERE (battle_id IS NULL);
@@ -1516,6 +1625,7 @@ CREATE INDEX card_states_term_id_idx ON public.card_states USING btree (term_id)
 CREATE INDEX comments_post_id_position_idx ON public.comments USING btree (post_id, "position");
 CREATE UNIQUE INDEX daily_questions_cert_id_date_idx ON public.daily_questions USING btree (cert_id, date) WHERE (NOT replaced);
 CREATE INDEX dm_members_user_id_activity_idx ON public.dm_members USING btree (user_id, activity);
+CREATE INDEX dm_members_user_id_idx ON public.dm_members USING btree (user_id) WHERE (unread_position IS NOT NULL);
 CREATE INDEX drafts_call_id_idx ON public.drafts USING btree (call_id);
 CREATE INDEX drafts_cert_id_key_group_idx ON public.drafts USING btree (cert_id, key_group);
 CREATE INDEX fills_served_at_idx ON public.fills USING btree (served_at) WHERE (state = 'running'::text);
@@ -1526,28 +1636,33 @@ CREATE INDEX model_usage_cert_id_idx ON public.model_usage USING btree (cert_id)
 CREATE INDEX post_likes_user_id_idx ON public.post_likes USING btree (user_id);
 CREATE INDEX practice_sessions_user_id_cert_id_started_at_idx ON public.practice_sessions USING btree (user_id, cert_id, started_at) WHERE (finished_at IS NULL);
 CREATE INDEX practice_sessions_user_id_started_on_idx ON public.practice_sessions USING btree (user_id, started_on) WHERE (section_id IS NOT NULL);
+CREATE INDEX questions_bad_votes_idx ON public.questions USING btree (bad_votes) WHERE ((bad_votes > 0) AND (status = 'active'::text));
 CREATE INDEX questions_cert_id_id_idx ON public.questions USING btree (cert_id, id) WHERE (status = 'removed'::text);
 CREATE INDEX questions_cert_id_key_group_idx ON public.questions USING btree (cert_id, key_group);
 CREATE INDEX questions_cert_id_section_id_idx ON public.questions USING btree (cert_id, section_id);
-CREATE UNIQUE INDEX questions_cert_id_slot_idx ON public.questions USING btree (cert_id, slot);
 CREATE INDEX rank_entries_cert_id_iso_week_rating_id_idx ON public.rank_entries USING btree (cert_id, iso_week, rating DESC, id);
 CREATE INDEX rating_changes_user_id_iso_week_cert_id_position_idx ON public.rating_changes USING btree (user_id, iso_week, cert_id, "position");
 CREATE INDEX read_marks_conversation_id_idx ON public.read_marks USING btree (conversation_id);
-CREATE INDEX rejections_cert_id_idx ON public.rejections USING btree (cert_id);
+CREATE INDEX rejections_cert_id_kind_reason_idx ON public.rejections USING btree (cert_id, kind, reason);
+CREATE INDEX removals_cert_id_removed_at_question_id_idx ON public.removals USING btree (cert_id, removed_at, question_id);
 CREATE INDEX removals_removed_at_question_id_idx ON public.removals USING btree (removed_at, question_id);
 CREATE INDEX reports_comment_id_idx ON public.reports USING btree (comment_id) WHERE (comment_id IS NOT NULL);
 CREATE INDEX reports_id_idx ON public.reports USING btree (id) WHERE (NOT dismissed);
 CREATE INDEX reports_message_id_idx ON public.reports USING btree (message_id) WHERE (message_id IS NOT NULL);
 CREATE INDEX reports_post_id_idx ON public.reports USING btree (post_id) WHERE (post_id IS NOT NULL);
 CREATE INDEX reports_target_id_id_idx ON public.reports USING btree (target_id, id) WHERE (NOT dismissed);
-CREATE INDEX review_items_user_id_due_on_question_id_cert_id_idx ON public.review_items USING btree (user_id, due_on, question_id) INCLUDE (cert_id);
+CREATE INDEX review_items_user_id_due_on_question_id_cert_id_stage_due_a_idx ON public.review_items USING btree (user_id, due_on, question_id) INCLUDE (cert_id, stage, due_at);
 CREATE INDEX sections_cert_id_idx ON public.sections USING btree (cert_id);
 CREATE INDEX sign_in_codes_email_hash_id_idx ON public.sign_in_codes USING btree (email_hash, id);
 CREATE INDEX social_identities_user_id_idx ON public.social_identities USING btree (user_id);
 CREATE INDEX subscriptions_check_at_idx ON public.subscriptions USING btree (check_at) WHERE (check_at IS NOT NULL);
+CREATE INDEX suspect_keys_cert_id_majority_question_id_idx ON public.suspect_keys USING btree (cert_id, majority DESC, question_id);
+CREATE INDEX suspect_keys_majority_question_id_idx ON public.suspect_keys USING btree (majority DESC, question_id);
 CREATE INDEX users_email_idx ON public.users USING btree (email) WHERE (role = 'operator'::text);
 CREATE INDEX votes_question_id_idx ON public.votes USING btree (question_id);
 CREATE INDEX votes_user_id_question_id_idx ON public.votes USING btree (user_id, question_id) WHERE (value = 'bad'::text);
+CREATE TRIGGER answers_given AFTER INSERT ON public.attempts REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.note_uncounted_answers();
+CREATE TRIGGER answers_gone AFTER DELETE ON public.attempts REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.note_uncounted_answers();
 CREATE TRIGGER attempt_changed AFTER UPDATE ON public.attempts FOR EACH ROW EXECUTE FUNCTION public.note_changed_attempt();
 CREATE TRIGGER attempts_added AFTER INSERT ON public.attempts REFERENCING NEW TABLE AS added FOR EACH STATEMENT EXECUTE FUNCTION public.note_new_attempts();
 CREATE TRIGGER certifications_changed AFTER INSERT OR DELETE OR UPDATE ON public.certifications FOR EACH STATEMENT EXECUTE FUNCTION public.note_catalog_change();
@@ -1693,6 +1808,8 @@ ALTER TABLE ONLY public.study_days
     ADD CONSTRAINT study_days_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.subscriptions
     ADD CONSTRAINT subscriptions_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
+ALTER TABLE ONLY public.suspect_keys
+    ADD CONSTRAINT suspect_keys_question_id_fkey FOREIGN KEY (question_id) REFERENCES public.questions(id);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_target_cert_id_fkey FOREIGN KEY (target_cert_id) REFERENCES public.certifications(id);
 ALTER TABLE ONLY public.votes
