@@ -21,7 +21,7 @@ export const emailSchema = z
   .regex(z.regexes.email, BAD_EMAIL);
 
 /** The shape of an IANA name. Only the server can tell whether the zone exists. */
-export const timezoneSchema = z.string().regex(/^[\w+\-/]{1,64}$/, 'This is not a time zone.');
+const timezoneSchema = z.string().regex(/^[\w+\-/]{1,64}$/, 'This is not a time zone.');
 
 export const userSchema = z.object({
   id: idSchema,

@@ -13,8 +13,8 @@ import {
   isPlayedOut,
   isQuestionOpen,
   roundAt,
-  type BattleState,
   type BattleOutcome,
+  type BattleState,
   type Seat,
 } from './state';
 
@@ -70,7 +70,8 @@ function closeQuestion(state: BattleState, now: number): BattleState {
 
 /** Answers to a question that was still open are kept. */
 function endEarly(state: BattleState, outcome: BattleOutcome, now: number): BattleState {
-  return { ...(isQuestionOpen(state, now) ? closeQuestion(state, now) : state), outcome };
+  if (!isQuestionOpen(state, now)) return { ...state, outcome };
+  return closeQuestion({ ...state, current: { ...state.current, cutShort: true }, outcome }, now);
 }
 
 function finish(state: BattleState, { outageOf }: World): BattleState {

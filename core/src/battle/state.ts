@@ -10,6 +10,8 @@ export interface Answer {
 export interface Round {
   opensAt: number;
   answers: Pair<Answer | null>;
+  /** The battle ended while it was open. */
+  cutShort?: true;
 }
 
 /** One connection's claim on a seat. */

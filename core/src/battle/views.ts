@@ -10,6 +10,11 @@ export function standingAnswer(state: BattleState, side: Side, index: number): A
   return round?.answers[side] ?? null;
 }
 
+/** How many questions a player answered or let run out. One that was cut short is no miss. */
+export function roundsPlayedBy({ closed }: BattleState, side: Side): number {
+  return closed.filter(({ answers, cutShort }) => answers[side] ?? !cutShort).length;
+}
+
 /** Null unless that question has closed. */
 export function revealOf({ closed, keys }: BattleState, index: number): Reveal | null {
   const [round, correctIndex] = [closed[index], keys[index]];

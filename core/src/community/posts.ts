@@ -41,8 +41,7 @@ export const uploadedImageSchema = z.object({ imageId: idSchema });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;
 
 /** `post:gone`: the post was deleted, removed or hidden. */
-export const postGoneSchema = postSchema.pick({ id: true });
-export type PostGone = z.infer<typeof postGoneSchema>;
+export type PostGone = Pick<Post, 'id'>;
 
 export const commentSchema = writingSchema.extend({ postId: idSchema });
 export type PostComment = z.infer<typeof commentSchema>;

@@ -60,7 +60,7 @@ export function suggestNextSteps({ sections, reviewsDue, allowance }: StudyStand
       text: 'A mixed set covers the whole syllabus, and sharpens this diagnosis.',
       applies: mayStart('practice'),
     },
-    { action: 'flashcards', text: 'Find the key terms that you can’t yet explain.' },
+    { action: 'flashcards', text: "Find the key terms that you can't yet explain." },
     { action: 'battle', text: 'Test your recall against the clock and another learner.' },
     { action: 'glossary', text: 'Look up the terms behind the questions that you missed.' },
   ];

@@ -6,7 +6,7 @@ import { forbidden, rateLimited, unauthorized } from '../errors';
 import { bearerToken, identify } from '../services/accounts/sessions';
 
 /** The least that a caller must be. */
-export type Access = 'guest' | 'learner' | 'operator';
+type Access = 'guest' | 'learner' | 'operator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

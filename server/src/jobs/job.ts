@@ -1,14 +1,14 @@
 import type { Context, DataContext } from '../context';
 
 /** Work that a service queues. It may run twice, and is retried when it throws. */
-export interface QueuedJob {
+interface QueuedJob {
   name: string;
   schedule?: undefined;
   run(context: Context, payload: unknown): Promise<unknown>;
 }
 
 /** Work on a UTC timetable. Weekly work runs on Monday at 00:00, and an operator can start it. */
-export type ScheduledJob =
+type ScheduledJob =
   | { name: string; schedule: 'weekly'; run(context: DataContext): Promise<unknown> }
   | { name: string; schedule: 'hourly' | 'minutely'; run(context: Context): Promise<unknown> };
 

@@ -25,10 +25,10 @@ export function createTools(environment: Environment, write: (text: string) => v
   }
 
   const readBytes = (file: string) => withFile(file, (path) => readFile(path));
-  return { ...createTerminal(write), environment, withData, withFile, readBytes };
+  return { ...createTerminal(write), withData, withFile, readBytes };
 }
 
-export type Tools = ReturnType<typeof createTools>;
+type Tools = ReturnType<typeof createTools>;
 
 /** Adds one subject's commands to the program, or to a group such as `questions`. */
 export type Commands = (parent: Command, tools: Tools) => void;

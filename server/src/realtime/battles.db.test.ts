@@ -241,9 +241,26 @@ it.concurrent('ends cleanly when an account and a question go mid-battle', async
   await Promise.all([answerNext(a.socket, { isRight: false }), answerNext(b.socket)]);
   await b.delete('/v1/me');
 
-  const result = await a.socket.next('battle:end');
-  expect(result).toMatchObject({ winnerId: a.id, ratings: null });
+  const { battleId } = await a.socket.next('battle:end');
+  const result = (await a.get(`/v1/battles/${battleId}`)).body;
+  expect(result).toMatchObject({ winnerId: a.id, reason: 'left' });
+  expect(result.ratings[a.side].after).toBe(1516);
   expect(result.players[b.side].displayName).toBe('Deleted user');
   expect(JSON.stringify(result)).not.toContain(b.id);
   expect(await rowsOf('attempts', a)).toHaveLength(result.rounds.length);
 });
+
+it.concurrent(
+  'counts a question that a forfeit cut short only for whoever answered it',
+  async () => {
+    const [stayer, leaver] = await startBattle(server);
+    await answerNext(leaver.socket);
+    leaver.socket.emit('battle:leave', { battleId: leaver.battleId });
+    expect(await stayer.socket.next('battle:end')).toMatchObject({
+      winnerId: stayer.id,
+      rounds: [],
+    });
+    expect(await rowsOf('attempts', stayer)).toEqual([]);
+    expect(await rowsOf('attempts', leaver)).toMatchObject([{ correct: true }]);
+  },
+);

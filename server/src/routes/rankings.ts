@@ -9,7 +9,7 @@ export const rankingRoutes: Routes = (api, context) => {
     {
       config: { access: 'learner' },
       schema: {
-        summary: 'The top of this season’s table or the last one’s, with the caller’s own standing',
+        summary: "The top of this season's table or the last one's, with the caller's own standing",
         params: certParamsSchema,
         querystring: rankingsQuerySchema,
         response: { 200: rankingsSchema },

@@ -21,18 +21,17 @@ const cacheOf = oncePer<Db, LRUCache<string, Remembered>>(
 
 /**
  * A certification's active questions. The same array comes back until the bank changes, so a draw
- * costs the same however large the bank is. Pass `version` if a query has just read it, and
- * `transaction` when inside one.
+ * costs the same however large the bank is. Pass `version` if a query has just read it.
  */
 export async function bankIndex(
   { db }: Pick<DataContext, 'db'>,
   certId: string,
-  { version, transaction = db }: { version?: number; transaction?: Db } = {},
+  { version }: { version?: number } = {},
 ): Promise<readonly BankEntry[]> {
-  const current = version ?? (await findBankVersion(transaction, certId));
+  const current = version ?? (await findBankVersion(db, certId));
   const remembered = cacheOf(db).get(certId);
   if (remembered?.version === current) return remembered.entries;
-  const entries = await listBankEntries(transaction, certId);
+  const entries = await listBankEntries(db, certId);
   cacheOf(db).set(certId, { version: current, entries });
   return entries;
 }

@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { DatabaseClient } from '../../src/db/client';
 import { startBattle } from '../battles';
@@ -57,6 +58,8 @@ it.each(readdirSync(DUMPS))('opens the dump %s, and carries on from it', async (
     { likes: 1 },
     { comments: 1 },
   ]);
+  const unreached = sql`select from messages where changed_in > pg_current_xact_id()`;
+  expect((await unreached.execute(server.db)).rows).toEqual([]);
   const [, dm] = (await read('conversations')).items;
   expect((await say(await learner.connect(), dm, 'Again')).message.position).toBe(3);
   expect(await startBattle(server, { certId })).toHaveLength(2);

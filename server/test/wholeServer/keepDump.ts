@@ -17,6 +17,8 @@ try {
   // A server loads the rest of the catalog again when it starts.
   await sql`delete from sections where cert_id <> ${CERT_ID}`.execute(server.db);
   await sql`delete from certifications where id <> ${CERT_ID}`.execute(server.db);
+  // As from a server that has seen more transactions than the one that will restore it.
+  await sql`update messages set changed_in = '4000000000'`.execute(server.db);
   const { stdout } = await promisify(execFile)('pg_dump', [...PORTABLE, server.databaseUrl]);
   await writeFile(new URL(`dumps/${version}.sql`, import.meta.url), stdout.replace(UNPORTABLE, ''));
 } finally {

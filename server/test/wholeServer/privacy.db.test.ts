@@ -37,7 +37,6 @@ describe('access', () => {
     for (const caller of [server.guest, misuser]) {
       await expect(caller.connect()).rejects.toMatchObject({ data: { code: 'unauthorized' } });
     }
-    await server.db.deleteFrom('signInCodes').where('used', '=', false).execute();
   });
 
   it("lets a stranger neither read nor change a learner's own things, nor operate", async () => {

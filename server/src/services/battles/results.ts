@@ -2,6 +2,7 @@ import {
   forBoth,
   isAbandoned,
   revealOf,
+  roundsPlayedBy,
   SIDES,
   totalsOf,
   type BattleResult,
@@ -43,7 +44,8 @@ function summaryOf({ card, state, ratings, startedAt }: BattleRecord, side: Side
 }
 
 export function resultOf(record: BattleRecord, questions: Question[], side: Side): BattleResult {
-  const rounds = questions.flatMap(({ id, sectionName }, index) => {
+  const played = questions.slice(0, roundsPlayedBy(record.state, side));
+  const rounds = played.flatMap(({ id, sectionName }, index) => {
     const reveal = revealOf(record.state, index);
     return reveal ? { questionId: id, sectionName, ...reveal } : [];
   });

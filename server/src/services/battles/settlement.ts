@@ -1,4 +1,12 @@
-import { BATTLE, DELETED_USER_NAME, forBoth, isAbandoned, revealOf, SIDES } from '@certspar/core';
+import {
+  BATTLE,
+  DELETED_USER_NAME,
+  forBoth,
+  isAbandoned,
+  revealOf,
+  roundsPlayedBy,
+  SIDES,
+} from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
 import { endLiveBattle, type BattleRecord } from '../../db/queries/battles';
@@ -16,7 +24,7 @@ function attemptsIn({ card, questionIds, state }: BattleRecord): BattleAttempt[]
     const reveal = revealOf(state, index);
     return SIDES.flatMap((side) => {
       const userId = card.playerIds[side];
-      if (!reveal || !userId) return [];
+      if (!reveal || !userId || index >= roundsPlayedBy(state, side)) return [];
       const { choiceIndex, correct, ms } = reveal.answers[side] ?? TIMEOUT;
       return { userId, questionId, choiceIndex, correct, ms };
     });
