@@ -122,3 +122,15 @@ describe('the device', () => {
     expect(await allStored()).not.toContain(user.id);
   });
 });
+
+it('says why an empty bank refused a set, and tries again', async () => {
+  const replies = [refusal(503, 'bank_unavailable', 'Nothing could be written.'), SET];
+  await renderApp({
+    replies: { ...studyReplies(), [START]: () => replies.shift() },
+    at: ['Practice'],
+  });
+  expect(await screen.findByText('No questions yet')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing could be written.')).toBeOnTheScreen();
+  await press('Try again');
+  expect(await screen.findByText(QUESTION.stem)).toBeOnTheScreen();
+});

@@ -20,6 +20,15 @@ import {
   type Vote,
 } from '@certspar/core';
 import { callApi, callChecked } from './api';
+import { hasErrorCode } from './http';
+
+/** A draw that an empty bank refuses is shown as a wait that ended with no questions is. */
+const asBankStatus =
+  (certId: string) =>
+  (error: Error): BankStatus => {
+    if (!hasErrorCode(error, 'bank_unavailable')) throw error;
+    return { certId, state: 'unavailable', published: 0, needed: 0, message: error.message };
+  };
 
 export const requestSet = (onlyAs: string, data: SetRequest) =>
   callChecked(practiceSessionSchema.or(bankStatusSchema), {
@@ -27,14 +36,14 @@ export const requestSet = (onlyAs: string, data: SetRequest) =>
     url: '/v1/practice-sessions',
     data,
     onlyAs,
-  });
+  }).catch(asBankStatus(data.certId));
 
 export const requestTrial = (certId: string) =>
   callChecked(trialSetSchema.or(bankStatusSchema), {
     method: 'POST',
     url: '/v1/trials',
     data: { certId },
-  });
+  }).catch(asBankStatus(certId));
 
 export const requestPack = (onlyAs: string, data: PackRequest) =>
   callChecked(offlinePackSchema, { method: 'POST', url: '/v1/offline-packs', data, onlyAs });

@@ -227,3 +227,14 @@ it('gives every guest the same three practice questions', async () => {
   expect(idsOf(body.questions)).toEqual(idsOf(bank.slice(0, 3)));
   expect((await server.guest.post('/v1/trials', { certId: 'pmi-capm' })).status).toBe(202);
 });
+
+it('answers 503, and no longer 202, once an empty bank has failed to fill', async () => {
+  const certId = 'ham-extra';
+  const learner = await server.learner();
+  const error = { code: 'bank_unavailable', message: expect.stringContaining('Try again') };
+  const refused = { status: 503, body: { error } };
+  await expect
+    .poll(() => learner.post('/v1/practice-sessions', { certId, mode: 'practice' }))
+    .toMatchObject(refused);
+  await expect.poll(() => server.guest.post('/v1/trials', { certId })).toMatchObject(refused);
+});

@@ -13,8 +13,9 @@ import { finishSets, insertSet, shortenSet } from '../../db/queries/practiceSess
 import { findQuestions } from '../../db/queries/questions';
 import type { Learner } from '../../db/tables/accounts';
 import { notFound, rateLimited, Refusal } from '../../errors';
-import { noteBankUse, requestQuestions } from '../banks/demand';
+import { noteBankUse } from '../banks/demand';
 import { retiredCertification } from '../catalog/lookup';
+import { requireQuestions } from './awaitedBank';
 import { openLearnerBank, type LearnerBank } from './learnerBank';
 import { learnerCalendar } from './today';
 
@@ -98,7 +99,7 @@ export async function startSet(
 
   const { certId, learner, address } = start;
   const demand = { learner, address, needed: full.needed, sectionId: start.sectionId ?? undefined };
-  const status = await requestQuestions(context, certId, demand);
+  const status = await requireQuestions(context, certId, demand);
   if (status.state !== 'ready') return status;
   const short = await openSet(context, { ...start, takesFewer: true });
   return 'questions' in short ? short : status;
