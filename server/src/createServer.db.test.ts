@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { connectSocket } from '../test/client';
 import { createScratchDatabase } from '../test/databases';
 import { startTestServer, suiteServer } from '../test/testServer';
+import { connectDatabase } from './db/connection';
+import { isDatabaseOutage } from './db/outage';
 import { createApi } from './http/createApi';
 
 const server = suiteServer({ env: { RATE_LIMIT_FACTOR: '1' } });
@@ -20,7 +22,11 @@ it('starts several instances on one empty database at once', async () => {
 
 it('describes its routes', async () => {
   const { body } = await server.guest.get('/openapi.json');
-  expect(body.paths['/v1/me'].get['x-access']).toBe('learner');
+  expect(Object.keys(body.paths['/v1/me'].delete.responses)).toEqual(['204', 'default']);
+  expect(body.paths['/v1/images'].post.requestBody.content).toHaveProperty('image/png');
+  expect(body.paths['/v1/questions/{id}/thread'].post.responses[200].content).toHaveProperty(
+    'text/event-stream',
+  );
 });
 
 it('refuses to add a route that states no access rule', async () => {
@@ -36,6 +42,13 @@ it.each([
 ])('answers %s in the one error shape', async (_, path, text, status, code) => {
   const reply = await server.guest.post(path, text, { 'content-type': 'application/json' });
   expect(reply).toMatchObject({ status, body: { error: { code, message: expect.any(String) } } });
+});
+
+it('takes a call that has no body but says that it is JSON', async () => {
+  const { send } = await server.learner();
+  const asJson = { 'content-type': 'application/json' };
+  expect((await send('PATCH', '/v1/me', '', asJson)).status).toBe(400);
+  expect((await send('DELETE', '/v1/me', undefined, asJson)).status).toBe(204);
 });
 
 it('limits each account on its own', async () => {
@@ -74,4 +87,15 @@ it('serves and hears hints again after its database connections are cut', async 
   await expect.poll(async () => (await server.guest.get('/health')).status).toBe(200);
   await bus.publish('greetings', 'again');
   await expect.poll(() => heard).toEqual(['again']);
+});
+
+it('drops a connection whose prepared statements a migration has outdated', async () => {
+  const db = connectDatabase({ url: server.databaseUrl, log: server.context.log }, 1);
+  onTestFinished(() => db.destroy());
+  const read = () => sql`select * from notes where id = ${1}`.execute(db);
+  await sql`create table notes (id integer)`.execute(db);
+  await read();
+  await sql`alter table notes add text text`.execute(db);
+  expect(isDatabaseOutage(await read().catch((error) => error))).toBe(true);
+  expect((await read()).rows).toEqual([]);
 });

@@ -16,6 +16,8 @@ export async function startMailbox(onLetter?: (letter: ReceivedLetter) => void, 
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _, done) =>
+      done(address === 'nobody@certspar.invalid' ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');

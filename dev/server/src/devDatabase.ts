@@ -1,9 +1,12 @@
-import { checkDatabase, LOCAL_DATABASE_NAME, localDatabaseUrl } from '@certspar/server/db/address';
+import {
+  checkDatabase,
+  LOCAL_DATABASE_NAME,
+  localDatabaseUrl,
+  NO_SUCH_DATABASE,
+} from '@certspar/server/db/address';
 import { databaseUrlSchema, readSettings, type Environment } from '@certspar/server/settings';
 import { createDatabase } from '@certspar/server/test/databases';
 import { z } from 'zod';
-
-const NO_SUCH_DATABASE = '3D000';
 
 /** The address of the development database, which is created if it is missing. */
 export async function prepareDevDatabase(environment: Environment): Promise<string> {

@@ -5,6 +5,8 @@ import { clientConfig, DatabaseClient } from './client';
 /** The database that a checkout uses until DATABASE_URL names another. */
 export const LOCAL_DATABASE_NAME = 'certspar_dev';
 
+export const NO_SUCH_DATABASE = '3D000';
+
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 /** The address that `psql NAME` would use: the PG variables, or else the local socket. */
@@ -22,8 +24,9 @@ export async function checkDatabase(url: string): Promise<void> {
     await client.connect().finally(() => client.end());
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;
+    const remedy = code === NO_SUCH_DATABASE ? 'Create it with createdb' : 'Start it';
     throw new SetupError(
-      `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`,
+      `Cannot connect to PostgreSQL (${message || code}). ${remedy}, or set DATABASE_URL to postgres://user:password@host:5432/database.`,
       { cause },
     );
   }

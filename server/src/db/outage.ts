@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { Db } from './connection';
 
 // Network faults, then PostgreSQL's codes for a broken connection, no resources, a shutdown or a
-// statement out of time, a transaction left idle, a standby, and a deadlock.
+// statement out of time, a transaction left idle, a standby, an outdated plan and a deadlock.
 const OUTAGE_CODE =
-  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|NOENT|AI_)|08(?!P)|53|57|25P03|25006|40P01)/;
+  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|NOENT|AI_)|08(?!P)|53|57|25P03|25006|0A000|40P01)/;
 // The driver gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout (exceeded|expired)|Client .* not queryable)/;

@@ -15,10 +15,8 @@ export async function addServiceRoutes(api: FastifyInstance, { db, log }: Contex
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform({ schema, ...route }) {
-      const response = {
-        ...(schema.response ?? { '2xx': z.unknown() }),
-        default: errorReplySchema,
-      };
+      const unstated = { [route.route.method === 'GET' ? 200 : 204]: z.undefined() };
+      const response = { ...(schema.response ?? unstated), default: errorReplySchema };
       return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
     },
   });

@@ -1,4 +1,9 @@
-import { aiThreadSchema, askRequestSchema, idParamsSchema } from '@certspar/core';
+import {
+  aiThreadSchema,
+  answerEventSchema,
+  askRequestSchema,
+  idParamsSchema,
+} from '@certspar/core';
 import { learnerOf } from '../http/access';
 import type { Routes } from '../http/createApi';
 import { sendEvents } from '../http/eventStream';
@@ -31,6 +36,7 @@ export const askAiRoutes: Routes = (api, context) => {
           '`{ type: "failed" }`.',
         params: idParamsSchema,
         body: askRequestSchema,
+        response: { 200: { content: { 'text/event-stream': { schema: answerEventSchema } } } },
       },
     },
     async (request, reply) => {

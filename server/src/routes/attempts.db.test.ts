@@ -230,3 +230,14 @@ it("tells nothing of a question while it is in the learner's live battle", async
   expect(await countTelling()).toBe(5);
   expect((await send(learner, probe)).accepted).toEqual([probe.id]);
 });
+
+it('finishes a set, and frees its retry, from answers that do not name it', async () => {
+  const learner = await server.learner();
+  const start = async () =>
+    (await learner.post('/v1/practice-sessions', { certId: CERT_ID, mode: 'practice' })).body;
+  const { id, questions } = await start();
+  await send(learner, ...questions.map((one) => attemptAt(NOON, one, { right: false })));
+  await send(learner, attemptAt(NOON, questions[0], { mode: 'retry' }));
+  expect(await totalsOf(learner)).toEqual({ practice: 10, retry: 1 });
+  expect((await start()).id).not.toBe(id);
+});

@@ -62,6 +62,10 @@ describe('signing in by e-mail', () => {
     expect(statuses).toEqual([204, 204, 204, 204, 429]);
   });
 
+  it('says so when the mail server knows no such address', async () => {
+    expect((await askForCode('nobody@certspar.invalid')).body.error.code).toBe('undeliverable');
+  });
+
   it('says so when the mail server is away, and does not count that code', async () => {
     const cutOff = await startTestServer();
     await cutOff.mailbox.close();

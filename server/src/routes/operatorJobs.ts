@@ -34,7 +34,13 @@ export function operatorJobRoutes(features: { jobs?: Job[] }[]): Routes {
 
     api.post(
       '/v1/operator/jobs/weekly',
-      { config, schema: { summary: 'Run the weekly jobs now, and get what each reports' } },
+      {
+        config,
+        schema: {
+          summary: 'Run the weekly jobs now, and get what each reports',
+          response: { 200: z.record(z.string(), z.unknown()) },
+        },
+      },
       () => runWeeklyJobs(context, features),
     );
   };

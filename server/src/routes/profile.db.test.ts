@@ -28,6 +28,8 @@ it("judges the exam date by the learner's own day", async () => {
 it.each([
   [{ plan: 'standard' }, 400],
   [{ role: 'operator' }, 400],
+  [{ displayName: '\u200b\u3164' }, 400],
+  [{ displayName: 'deleted  USER' }, 400],
   [{ timezone: 'Mars/Olympus' }, 400],
   [{ reminderTime: '24:00' }, 400],
   [{ targetCertId: 'no-such-exam' }, 404],
@@ -45,4 +47,12 @@ it('shows Free as soon as the paid time is over', async () => {
   expect((await learner.get('/v1/me')).body.plan).toBe('lite');
   server.setNow('2027-02-01T00:00:00Z');
   expect((await learner.get('/v1/me')).body.plan).toBe('free');
+});
+
+it('shows no streak once it is lost', async () => {
+  const learner = await server.learner({ streak: 5, lastStudyDate: '2027-01-10' });
+  server.setNow('2027-01-12T12:00:00Z');
+  expect((await learner.get('/v1/me')).body.streak).toBe(5);
+  server.setNow('2027-01-13T12:00:00Z');
+  expect((await learner.get('/v1/me')).body.streak).toBe(0);
 });

@@ -16,6 +16,7 @@ import { TEST_LOGINS } from '../testLogins';
 
 const BATTLES_A_SEASON = {
   [CERT_ID]: 170,
+  'aws-clf': 60,
   'comptia-network-plus': 60,
   'aws-saa': 50,
   'cisco-ccna': 40,

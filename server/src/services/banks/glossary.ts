@@ -7,7 +7,7 @@ import { describeFill, requireStanding } from './status';
 import type { Visitor } from './visitors';
 
 /** An empty glossary is given a moment, so that a quick model or a quick failure needs no poll. */
-const GRACE = { looks: 10, everyMs: 50 };
+const GRACE = { looks: 40, everyMs: 75 };
 
 /** A certification's terms, or those that match. Reading an empty glossary starts it. */
 export async function readGlossary(
@@ -26,7 +26,7 @@ export async function readGlossary(
     for (let look = 0; look < GRACE.looks; look++) {
       await sleep(GRACE.everyMs);
       standing = await requireStanding(db, key);
-      if (standing.state !== 'running') break;
+      if (standing.published > 0 || standing.state !== 'running') break;
     }
   }
 
