@@ -236,6 +236,16 @@ describe('a glossary', () => {
     expect(callsOf('terms').map(({ brief }) => brief.existingTerms.length)).toEqual([0, 25]);
   });
 
+  it("grows from a guest's first terms to its full size when a learner reads it", async () => {
+    const certId = newCertId();
+    await read(certId);
+    await expectFillsToEnd(server.db);
+    expect((await read(certId)).items).toHaveLength(25);
+    await (await server.learner()).get(`/v1/certifications/${certId}/glossary`);
+    await expectFillsToEnd(server.db);
+    expect((await read(certId)).items).toHaveLength(50);
+  });
+
   it('says so when it cannot be written', async () => {
     const certId = newCertId();
     model.script.terms = (_, response) => sendJson(response, {}, 401);

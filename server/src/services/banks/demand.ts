@@ -8,7 +8,7 @@ import type { FillOrder } from '../../db/queries/fills';
 import type { Wait } from '../../db/tables/generation';
 import { Capacity } from '../generation/capacity';
 import { placeOrders } from './orders';
-import { describeFill, requireStanding } from './status';
+import { describeFill, requireStanding, type Standing } from './status';
 import { admitBankStart, type Visitor } from './visitors';
 
 const GLOSSARY_TARGET = 50;
@@ -69,10 +69,10 @@ const recentOrdersIn = oncePer<Db, LRUCache<string, number>>(
 );
 
 /** Remembers the order, and says whether this instance has just placed one as large. */
-function wasJustOrdered(db: Db, certId: string, target: number): boolean {
+function wasJustOrdered(db: Db, fill: string, target: number): boolean {
   const recent = recentOrdersIn(db);
-  if ((recent.get(certId) ?? 0) >= target) return true;
-  recent.set(certId, target);
+  if ((recent.get(fill) ?? 0) >= target) return true;
+  recent.set(fill, target);
   return false;
 }
 
@@ -92,6 +92,17 @@ export async function noteBankUse(
   } catch (error) {
     context.log.warn({ err: error, certId }, 'bank growth not ordered');
   }
+}
+
+/** A learner's read takes up a glossary that a guest only began, or that was left short. */
+export async function completeGlossary(
+  context: DataContext,
+  certId: string,
+  { published, active }: Standing,
+): Promise<boolean> {
+  if (!active || published >= GLOSSARY_TARGET) return false;
+  if (wasJustOrdered(context.db, `glossary ${certId}`, GLOSSARY_TARGET)) return false;
+  return placeOrders(context, [glossaryOrder(certId)]);
 }
 
 /**

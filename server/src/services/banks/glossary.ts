@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Glossary } from '@certspar/core';
 import type { Context } from '../../context';
 import { searchTerms } from '../../db/queries/glossary';
-import { requestTerms } from './demand';
+import { completeGlossary, requestTerms } from './demand';
 import { describeFill, requireStanding } from './status';
 import type { Visitor } from './visitors';
 
@@ -28,6 +28,8 @@ export async function readGlossary(
       standing = await requireStanding(db, key);
       if (standing.published > 0 || standing.state !== 'running') break;
     }
+  } else if (visitor.learner && (await completeGlossary(context, certId, standing))) {
+    standing = await requireStanding(db, key);
   }
 
   const { state, message } = describeFill(key, standing, standing.target ?? 1);

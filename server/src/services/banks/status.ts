@@ -4,7 +4,7 @@ import { findStanding } from '../../db/queries/fills';
 import type { FillKey, Wait } from '../../db/tables/generation';
 import { found } from '../../errors';
 
-type Standing = NonNullable<Awaited<ReturnType<typeof findStanding>>>;
+export type Standing = NonNullable<Awaited<ReturnType<typeof findStanding>>>;
 
 function whyEmpty(kind: FillKind, state: FillState | null): string {
   const things = kind === 'questions' ? 'questions' : 'terms';
