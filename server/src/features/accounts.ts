@@ -1,6 +1,6 @@
 import { watchSessions } from '../realtime/sessionWatch';
-import { authRoutes } from '../routes/auth';
-import { profileRoutes } from '../routes/profile';
+import { authRoutes } from '../routes/accounts/auth';
+import { profileRoutes } from '../routes/accounts/profile';
 import { pruneCredentials } from '../services/accounts/sessions';
 import type { Feature } from './feature';
 

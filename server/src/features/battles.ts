@@ -1,5 +1,5 @@
 import { addBattleEvents } from '../realtime/battleEvents';
-import { battleRoutes } from '../routes/battles';
+import { battleRoutes } from '../routes/battles/battles';
 import { pruneBattleLeftovers } from '../services/battles/leftovers';
 import type { Feature } from './feature';
 

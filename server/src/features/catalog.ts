@@ -1,6 +1,6 @@
-import { certificationRoutes } from '../routes/certifications';
-import { operatorCatalogRoutes } from '../routes/operatorCatalog';
-import { operatorCatalogFileRoutes } from '../routes/operatorCatalogFiles';
+import { certificationRoutes } from '../routes/catalog/certifications';
+import { operatorCatalogRoutes } from '../routes/catalog/operatorCatalog';
+import { operatorCatalogFileRoutes } from '../routes/catalog/operatorCatalogFiles';
 import type { Feature } from './feature';
 
 export const catalog: Feature = {

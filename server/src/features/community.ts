@@ -1,14 +1,14 @@
 import { serveCommunity } from '../realtime/community';
-import { conversationRoutes } from '../routes/conversations';
-import { imageRoutes } from '../routes/images';
-import { moderationRoutes } from '../routes/moderation';
-import { postRoutes } from '../routes/posts';
-import { safetyRoutes } from '../routes/safety';
+import { conversationRoutes } from '../routes/community/conversations';
+import { imageRoutes } from '../routes/community/images';
+import { operatorReportRoutes } from '../routes/community/operatorReports';
+import { postRoutes } from '../routes/community/posts';
+import { safetyRoutes } from '../routes/community/safety';
 import { pruneUploads } from '../services/community/images';
 import type { Feature } from './feature';
 
 export const community: Feature = {
-  routes: [postRoutes, imageRoutes, conversationRoutes, safetyRoutes, moderationRoutes],
+  routes: [postRoutes, imageRoutes, conversationRoutes, safetyRoutes, operatorReportRoutes],
   jobs: [{ name: 'prune_uploads', schedule: 'hourly', run: pruneUploads }],
   realtime: serveCommunity,
 };

@@ -1,5 +1,5 @@
-import { bankRoutes } from '../routes/banks';
-import { operatorGenerationRoutes } from '../routes/operatorGeneration';
+import { bankRoutes } from '../routes/generation/banks';
+import { operatorGenerationRoutes } from '../routes/generation/operatorGeneration';
 import { forgetOldVisitors } from '../services/banks/visitors';
 import { startGenerationWorker } from '../services/generation/worker';
 import type { Feature } from './feature';

@@ -1,5 +1,5 @@
-import { operatorJobRoutes } from '../routes/operatorJobs';
-import { operatorRoleRoutes } from '../routes/operatorRoles';
+import { operatorJobRoutes } from '../routes/operations/operatorJobs';
+import { operatorRoleRoutes } from '../routes/operations/operatorRoles';
 import type { Feature } from './feature';
 
 /** Who the operators are, and their hand on the jobs of the other features. */

@@ -1,4 +1,4 @@
-import { membershipRoutes } from '../routes/membership';
+import { membershipRoutes } from '../routes/plans/membership';
 import { checkDueSubscriptions } from '../services/plans/subscriptions';
 import type { Feature } from './feature';
 

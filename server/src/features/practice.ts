@@ -1,6 +1,6 @@
-import { attemptRoutes } from '../routes/attempts';
-import { practiceSetRoutes } from '../routes/practiceSets';
-import { studyProgressRoutes } from '../routes/studyProgress';
+import { attemptRoutes } from '../routes/practice/attempts';
+import { practiceSetRoutes } from '../routes/practice/practiceSets';
+import { studyProgressRoutes } from '../routes/practice/studyProgress';
 import type { Feature } from './feature';
 
 export const practice: Feature = {

@@ -1,4 +1,4 @@
-import { rankingRoutes } from '../routes/rankings';
+import { rankingRoutes } from '../routes/seasons/rankings';
 import { rollSeasons } from '../services/seasons/rollover';
 import type { Feature } from './feature';
 

@@ -1,7 +1,7 @@
 import { diagnoseJob } from '../jobs/diagnose';
-import { askAiRoutes } from '../routes/askAi';
-import { diagnosisRoutes } from '../routes/diagnosis';
-import { flashcardRoutes } from '../routes/flashcards';
+import { askAiRoutes } from '../routes/study/askAi';
+import { diagnosisRoutes } from '../routes/study/diagnosis';
+import { flashcardRoutes } from '../routes/study/flashcards';
 import type { Feature } from './feature';
 
 export const study: Feature = {

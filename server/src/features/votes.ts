@@ -1,5 +1,5 @@
-import { operatorQuestionRoutes } from '../routes/operatorQuestions';
-import { voteRoutes } from '../routes/votes';
+import { operatorQuestionRoutes } from '../routes/votes/operatorQuestions';
+import { voteRoutes } from '../routes/votes/votes';
 import { removeVotedOutQuestions } from '../services/votes/removal';
 import { recountSuspectKeys } from '../services/votes/scrutiny';
 import type { Feature } from './feature';

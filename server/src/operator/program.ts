@@ -1,7 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { Refusal, SetupError } from '../errors';
 import type { Environment } from '../settings';
-import { generationCommands } from './generationCommands';
+import { generationCommands } from './commands/generation';
 import { harmless } from './terminal';
 import { createTools } from './tools';
 
@@ -26,7 +26,7 @@ export async function runOperator(args: string[], environment: Environment, outp
   generationCommands(questions, tools);
   // Checking a file needs no database, so it does not wait for that code to load.
   if (args.slice(0, 2).join(' ') !== 'questions check') {
-    const { COMMANDS, QUESTION_COMMANDS } = await import('./databaseCommands');
+    const { COMMANDS, QUESTION_COMMANDS } = await import('./commands/onDatabase');
     for (const addCommands of COMMANDS) addCommands(program, tools);
     for (const addCommands of QUESTION_COMMANDS) addCommands(questions, tools);
   }
