@@ -1,9 +1,10 @@
 import type { AttemptMode, PastAttempt, VoteValue } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { LOWEST_ID } from './fragments';
 import { liveQuestionIds } from './liveQuestions';
 
-const NEWEST = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
+const NEWEST = ['infinity', LOWEST_ID] as const;
 
 interface HistoryPage {
   modes: readonly AttemptMode[];

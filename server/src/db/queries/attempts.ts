@@ -1,6 +1,7 @@
 import type { Attempt, AttemptMode, ClaimedAttempt, LocalDate } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { opaqueList } from './fragments';
 import { liveQuestionIds } from './liveQuestions';
 import { UNANSWERED_IDS } from './practiceSessions';
 
@@ -35,20 +36,22 @@ const CLAIM_COLUMNS = sql`
   id, question_id as "questionId", session_id as "sessionId", guest_id as "guestId", mode, correct,
   claimed_mode as "claimedMode", answered_at as "answeredAt", answered_on as "answeredOn"`;
 
-/** A subquery hides the list's length, or PostgreSQL would plan the statement anew for each batch. */
-const idList = (ids: string[]) => sql`(select ${[...new Set(ids)]}::uuid[])::uuid[]`;
-
-/** All that is needed to mark these attempts, in one statement. */
+/**
+ * All that is needed to mark these attempts, in one statement. Each id is looked up by itself: the
+ * planner expects a short history, and given a list it would read all of a long one.
+ */
 export function findMarkingFacts(db: Db, userId: string, attempts: readonly Attempt[]) {
-  const ids = idList(attempts.map(({ id }) => id));
-  const questionIds = idList(attempts.map(({ questionId }) => questionId));
-  const setIds = idList(attempts.flatMap(({ sessionId }) => sessionId ?? []));
+  const ids = opaqueList(attempts.map(({ id }) => id));
+  const questionIds = opaqueList(attempts.map(({ questionId }) => questionId));
+  const setIds = opaqueList(attempts.flatMap(({ sessionId }) => sessionId ?? []));
   return db
     .selectNoFrom([
       liveQuestionIds(userId).as('liveIds'),
       sql<string[]>`array(
-        select id from attempts
-        where user_id = ${userId} and id = any (${ids}))`.as('savedIds'),
+        select id from unnest(${ids}) wanted (id), lateral (
+          select from attempts where user_id = ${userId} and id = wanted.id limit 1) saved)`.as(
+        'savedIds',
+      ),
       sql<QuestionKey[]>`to_json(array(
         select question from unnest(${questionIds}) wanted (id), lateral (
           select id, cert_id as "certId", section_id as "sectionId", correct_index as "correctIndex",

@@ -1,6 +1,7 @@
 import type { CardState, Flashcard } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { opaqueList } from './fragments';
 
 /** A certification's terms, or those with the given ids, each with the learner's state if any. */
 export async function listCardTerms(
@@ -14,7 +15,7 @@ export async function listCardTerms(
     .select(['id', 'certId', 'term', 'definition', 'known', 'markedAt', 'step'])
     .where(
       'ids' in scope
-        ? sql<boolean>`id = any (${scope.ids}::uuid[])`
+        ? sql<boolean>`id = any (${opaqueList(scope.ids)})`
         : sql<boolean>`cert_id = ${scope.certId}`,
     )
     .execute();

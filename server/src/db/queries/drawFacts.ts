@@ -1,6 +1,7 @@
 import type { LocalDate, Section, SetAnswer, WeeklyUsage } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { bankVersionOf } from './fragments';
 import { liveQuestionIds } from './liveQuestions';
 import { UNANSWERED_IDS } from './practiceSessions';
 import { seenBits, type SeenBits } from './seenQuestions';
@@ -35,7 +36,7 @@ interface DrawFacts {
 export async function findDrawFacts(db: Db, userId: string, certId: string, today: LocalDate) {
   const { rows } = await sql<DrawFacts>`
     select active,
-      coalesce((select version from banks where cert_id = cert.id), 0) as bank_version,
+      ${bankVersionOf(certId)} as bank_version,
       (select coalesce(json_agg(json_build_object('id', id, 'name', name, 'weight', weight)
                                 order by position), '[]')
        from sections where cert_id = cert.id and active) as sections,

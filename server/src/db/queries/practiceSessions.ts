@@ -49,7 +49,9 @@ export async function saveSets(db: Db, userId: string, sets: SetRow[]): Promise<
 }
 
 export async function finishSets(db: Db, userId: string, ids: string[], now: Date): Promise<void> {
-  if (ids.length === 0) return;
-  await sql`update practice_sessions set finished_at = ${now}
-            where user_id = ${userId} and id = any (${ids}::uuid[])`.execute(db);
+  // One at a time: given a list, the planner would read every set that the learner has started.
+  for (const id of ids) {
+    await sql`update practice_sessions set finished_at = ${now}
+              where user_id = ${userId} and id = ${id}`.execute(db);
+  }
 }

@@ -1,9 +1,10 @@
 import { REVIEW_PAGE_SIZE, type LocalDate, type ReviewStep } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { LOWEST_ID } from './fragments';
 import { liveQuestionIds } from './liveQuestions';
 
-const SOONEST = ['-infinity', '00000000-0000-0000-0000-000000000000'] as const;
+const SOONEST = ['-infinity', LOWEST_ID] as const;
 
 export interface ReviewScope {
   dueBy: LocalDate;
@@ -35,7 +36,7 @@ export async function listReviewRows(db: Db, userId: string, scope: ReviewScope)
   return rows;
 }
 
-/** Puts each question at its step. One that comes without a step leaves the queue. */
+/** Puts each of a locked learner's questions at its step. One without a step leaves the queue. */
 export async function saveReviewSteps(
   db: Db,
   userId: string,
@@ -47,9 +48,10 @@ export async function saveReviewSteps(
       select * from json_to_recordset(${JSON.stringify(steps)}) as given (
         "questionId" uuid, "certId" text, stage smallint, "dueAt" timestamptz, "dueOn" date)
     ), cleared as (
-      delete from review_items
-      where user_id = ${userId}
-        and question_id = any (array(select "questionId" from given where stage is null))
+      -- Found one by one, or the planner would read the learner's whole queue.
+      delete from review_items where ctid = any (array(
+        select (select ctid from review_items where (user_id, question_id) = (${userId}, "questionId"))
+        from given where stage is null))
     )
     insert into review_items (user_id, question_id, cert_id, stage, due_at, due_on)
     select ${userId}, * from given where stage is not null

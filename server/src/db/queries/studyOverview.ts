@@ -7,6 +7,7 @@ import {
 } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../connection';
+import { bankVersionOf } from './fragments';
 import { attemptCount, weeklyUsage } from './usage';
 
 /** All of Home in one statement, each part of which reads a bounded number of rows. */
@@ -15,7 +16,7 @@ export async function findStudyOverview(db: Db, userId: string, certId: string, 
     select cert.id as cert_id, today, streak, last_study_date, freeze_used_week,
       ${weeklyUsage(userId, today)} as usage,
       ${attemptCount(userId)} as attempt_count,
-      coalesce((select version from banks where cert_id = cert.id), 0) as bank_version,
+      ${bankVersionOf(certId)} as bank_version,
       array(select date::text from study_days
             where user_id = users.id and date between monday and monday + 6
             order by study_days.date) as study_dates,

@@ -2,8 +2,9 @@ import type { PostComment } from '@certspar/core';
 import { sql, type Insertable } from 'kysely';
 import type { Db } from '../../connection';
 import type { CommunityTables } from '../../tables/community';
+import { asInstant } from '../fragments';
 import { hasBlocked, personOf } from './people';
-import { asInstant, newestFirst, type Slice } from './slice';
+import { newestFirst, type Slice } from './slice';
 
 const COMMENT_COLUMNS = sql`
   id, position, post_id, user_id, ${personOf(sql`comments.user_id`)} as author, text,

@@ -20,7 +20,7 @@ const UNREAD = sql<number>`(
       select position from read_marks
       where read_marks.user_id = member.user_id and read_marks.conversation_id = conversations.id))
     and not deleted and sender_id <> member.user_id
-    and not ${hasBlocked(sql`member.user_id`, sql`sender_id`)})`;
+    and sender_id <> all (array(select blocked_id from blocks where user_id = member.user_id)))`;
 
 const describe = (viewerId: string, members: RawBuilder<unknown>) => sql`
   select member.*, conversations.id, cert_id, peer, ${IS_CLOSED} as closed, ${UNREAD} as unread,

@@ -1,6 +1,7 @@
 import type { Message } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
+import { opaqueList } from '../fragments';
 import { MESSAGE_COLUMNS } from './messages';
 import { hasBlocked } from './people';
 
@@ -26,7 +27,8 @@ export async function selectMessageChanges(
   const { rows } = await sql<Message & { readerIds: string[] }>`
     select ${MESSAGE_COLUMNS}, array(
       select member.user_id from conversation_members member
-      where member.conversation_id = messages.conversation_id and member.user_id = any(${userIds})
+      where member.conversation_id = messages.conversation_id
+        and member.user_id = any (${opaqueList(userIds)})
         and not ${hasBlocked(sql`member.user_id`, sql`sender_id`)}
     ) as reader_ids
     from messages

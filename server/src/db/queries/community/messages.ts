@@ -1,8 +1,9 @@
 import type { Message, NewMessage } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
+import { asInstant } from '../fragments';
 import { hasBlocked, personOf } from './people';
-import { asInstant, newestFirst, type Slice } from './slice';
+import { newestFirst, type Slice } from './slice';
 
 export const MESSAGE_COLUMNS = sql`
   messages.id, messages.conversation_id as "conversationId", messages.position, text, deleted,

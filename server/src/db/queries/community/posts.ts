@@ -2,9 +2,10 @@ import type { Post } from '@certspar/core';
 import { sql, type Insertable } from 'kysely';
 import type { Db } from '../../connection';
 import type { CommunityTables } from '../../tables/community';
+import { asInstant } from '../fragments';
 import { imageUrlOf } from './images';
 import { hasBlocked, personOf } from './people';
-import { asInstant, newestFirst, type Slice } from './slice';
+import { newestFirst, type Slice } from './slice';
 
 const isVisibleTo = (viewerId: string) => sql<boolean>`
   (not posts.hidden or posts.user_id = ${viewerId})

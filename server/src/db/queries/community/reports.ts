@@ -1,9 +1,10 @@
 import type { NewReport, ReportedItem, ReportTarget } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
+import { asInstant } from '../fragments';
 import { imageUrlOf } from './images';
 import { personOf } from './people';
-import { asInstant, type Slice } from './slice';
+import type { Slice } from './slice';
 
 const TARGET_TYPE = sql<ReportTarget['targetType']>`case
   when reports.post_id is not null then 'post'
@@ -50,6 +51,7 @@ export async function dismissReports(db: Db, targetId: string): Promise<void> {
 
 /** One row for each thing with open reports, at the place of its first. */
 export async function selectReportedItems(db: Db, { cursor = 0, limit }: Slice) {
+  // The cursor is hidden in a subquery, or these joins would be planned anew for each page.
   const { rows } = await sql<ReportedItem & { position: number }>`
     select reports.id as position, ${TARGET_TYPE} as target_type, target_id,
            ${personOf(sql`coalesce(posts.user_id, comments.user_id, sender_id)`)} as author,
@@ -65,7 +67,7 @@ export async function selectReportedItems(db: Db, { cursor = 0, limit }: Slice) 
     left join images on images.post_id = reports.post_id
     left join comments on comments.id = reports.comment_id
     left join messages on messages.id = reports.message_id
-    where not dismissed and reports.id > ${cursor} and not exists (
+    where not dismissed and reports.id > (select ${cursor}::bigint) and not exists (
       select from reports earlier
       where earlier.target_id = reports.target_id and not earlier.dismissed
         and earlier.id < reports.id)

@@ -13,7 +13,3 @@ export interface Slice {
 export const newestFirst = (column: RawBuilder<unknown>, { cursor, limit }: Slice) => sql`
   ${column} < ${cursor ?? Number.MAX_SAFE_INTEGER}::bigint
   order by ${column} desc limit ${sql.lit(limit)}`;
-
-/** A moment as the API writes it. */
-export const asInstant = (column: RawBuilder<unknown>) =>
-  sql<string>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
