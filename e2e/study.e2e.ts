@@ -1,5 +1,5 @@
 import { ModelFailure } from '@certspar/server/ai/model';
-import { insertNewTerms } from '@certspar/server/db/queries/glossary';
+import { insertNewTerms } from '@certspar/server/db/queries/questions/glossary';
 import { attemptAt } from '@certspar/server/test/practice';
 import { button, expect, tab, test, text } from './support/fixtures';
 import { look } from './support/look';

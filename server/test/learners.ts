@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '@certspar/core';
-import { insertUser, type NewUser } from '../src/db/queries/users';
+import { insertUser, type NewUser } from '../src/db/queries/accounts/users';
 import { openSession, type SessionContext } from '../src/services/accounts/sessions';
 
 export const CERT_ID = 'comptia-security-plus';

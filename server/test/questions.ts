@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Question } from '@certspar/core';
 import type { Insertable } from 'kysely';
 import type { Db } from '../src/db/connection';
-import { findQuestions } from '../src/db/queries/questions';
+import { findQuestions } from '../src/db/queries/questions/questions';
 import type { QuestionTables } from '../src/db/tables/questions';
 import { requireSyllabus } from '../src/services/catalog/lookup';
 

@@ -1,5 +1,5 @@
 import type { Db } from '@certspar/server/db/connection';
-import { insertUser } from '@certspar/server/db/queries/users';
+import { insertUser } from '@certspar/server/db/queries/accounts/users';
 import { CERT_ID } from '@certspar/server/test/learners';
 
 export const TEST_LOGINS = [

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { expect, it, onTestFinished } from 'vitest';
 import { operate } from '../../test/operator';
 import { suiteServer } from '../../test/testServer';
-import { enqueueJob } from '../db/queries/jobs';
+import { enqueueJob } from '../db/queries/operations/jobs';
 import { startJobRunner } from '../jobs/runner';
 
 const server = suiteServer();

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { oncePer } from '../common/oncePer';
 import type { DataContext } from '../context';
 import type { Db } from '../db/connection';
-import { findBankVersion, listBankEntries } from '../db/queries/questions';
+import { findBankVersion, listBankEntries } from '../db/queries/questions/questions';
 
 /** What a draw needs to know of a question, without its text. */
 export type BankEntry = Awaited<ReturnType<typeof listBankEntries>>[number];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, it } from 'vitest';
-import { enqueueJob } from '../../src/db/queries/jobs';
+import { enqueueJob } from '../../src/db/queries/operations/jobs';
 import { startJobRunner } from '../../src/jobs/runner';
 import { ownCertification } from '../battles';
 import { groupOf, readAll, say, times } from '../community';

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll } from 'vitest';
-import { insertIdentity } from '../../src/db/queries/users';
+import { insertIdentity } from '../../src/db/queries/accounts/users';
 import { commentOn, dmWith, flatImage, groupOf, publish, report, say } from '../community';
 import { CERT_ID as certId } from '../learners';
 import { startModelServer } from '../modelServer';

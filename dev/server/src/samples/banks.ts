@@ -1,5 +1,5 @@
 import type { Context } from '@certspar/server/context';
-import { listActiveBanks } from '@certspar/server/db/queries/banks';
+import { listActiveBanks } from '@certspar/server/db/queries/questions/banks';
 import { growBank } from '@certspar/server/services/banks/demand';
 
 const FULL_SIZE = 60;

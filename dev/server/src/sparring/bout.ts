@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CHOICE_COUNT, type BattleQuestion, type BattleRef } from '@certspar/core';
 import type { Context } from '@certspar/server/context';
-import { findQuestions } from '@certspar/server/db/queries/questions';
+import { findQuestions } from '@certspar/server/db/queries/questions/questions';
 import { signInNewLearner } from '@certspar/server/test/learners';
 import { io } from 'socket.io-client';
 import type { Booking } from './bookings';

@@ -2,7 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { attemptAt } from '../../../test/practice';
 import { seedQuestions } from '../../../test/questions';
 import { suiteServer } from '../../../test/testServer';
-import { markActive } from '../../db/queries/removals';
+import { markActive } from '../../db/queries/votes/removals';
 
 const server = suiteServer();
 let operator;

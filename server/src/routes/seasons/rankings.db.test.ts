@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { CERT_ID } from '../../../test/learners';
 import { playRanked, rankingsOf } from '../../../test/seasons';
 import { suiteServer } from '../../../test/testServer';
-import { findSeasonTable } from '../../db/queries/rankings';
+import { findSeasonTable } from '../../db/queries/seasons/rankings';
 import { seasons } from '../../features/seasons';
 import { runWeeklyJobs } from '../../jobs/job';
 

@@ -5,7 +5,7 @@ import { sendJson, startModelServer } from '../../../test/modelServer';
 import { attemptAt } from '../../../test/practice';
 import { seedQuestions } from '../../../test/questions';
 import { suiteServer } from '../../../test/testServer';
-import { insertNewTerms, searchTerms } from '../../db/queries/glossary';
+import { insertNewTerms, searchTerms } from '../../db/queries/questions/glossary';
 import { diagnose } from '../../services/study/diagnosis';
 
 const NOON = '2027-01-12T12:00Z';

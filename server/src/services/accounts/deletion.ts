@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
-import { deleteJobsOf } from '../../db/queries/jobs';
+import { deleteJobsOf } from '../../db/queries/operations/jobs';
 import { inTurn } from '../../db/queries/locks';
-import { deleteUser, lockUser } from '../../db/queries/users';
+import { deleteUser, lockUser } from '../../db/queries/accounts/users';
 import { forfeitLiveBattle } from '../battles/forfeit';
 import { eraseCommunityData } from '../community/erasure';
 import { askStore } from '../plans/askStore';

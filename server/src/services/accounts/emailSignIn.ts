@@ -9,7 +9,7 @@ import {
   deleteCodesOf,
   insertCode,
   tryCode,
-} from '../../db/queries/signInCodes';
+} from '../../db/queries/accounts/signInCodes';
 import { rateLimited, Refusal } from '../../errors';
 import { isUnknownMailbox } from '../../mail/mailer';
 import { signInLetter } from '../../mail/signInLetter';

@@ -9,8 +9,8 @@ import {
 import { isTimezone, localDateIn } from '../../calendar';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { findCertification } from '../../db/queries/certifications';
-import { insertUser, updateUser } from '../../db/queries/users';
+import { findCertification } from '../../db/queries/catalog/certifications';
+import { insertUser, updateUser } from '../../db/queries/accounts/users';
 import type { Learner } from '../../db/tables/accounts';
 import { invalidInput, unauthorized } from '../../errors';
 import { requireActiveCertification } from '../catalog/lookup';

@@ -4,7 +4,7 @@ import type { Context, DataContext } from '../../context';
 import type { Channel } from '../../db/bus';
 import type { Db } from '../../db/connection';
 import { takeTurn } from '../../db/queries/locks';
-import { deleteOldCodes } from '../../db/queries/signInCodes';
+import { deleteOldCodes } from '../../db/queries/accounts/signInCodes';
 import {
   deleteEarlierTokens,
   deleteExpiredTokens,
@@ -14,7 +14,7 @@ import {
   insertTokens,
   listOpenSessionIds,
   type SessionStep,
-} from '../../db/queries/tokens';
+} from '../../db/queries/accounts/tokens';
 import type { Learner } from '../../db/tables/accounts';
 import { unauthorized } from '../../errors';
 import { describeUser, withCurrentPlan } from './profile';

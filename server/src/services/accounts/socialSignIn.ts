@@ -1,7 +1,7 @@
 import { emailSchema, type SignedIn, type SocialSignIn } from '@certspar/core';
 import type { Context } from '../../context';
 import { inTurn } from '../../db/queries/locks';
-import { findUserByIdentity, insertIdentity } from '../../db/queries/users';
+import { findUserByIdentity, insertIdentity } from '../../db/queries/accounts/users';
 import { notFound } from '../../errors';
 import { verifyIdToken } from './idTokens';
 import { enrol } from './profile';

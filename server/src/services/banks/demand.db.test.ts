@@ -4,7 +4,7 @@ import { expectFillsToEnd, generationSuite, inTurn } from '../../../test/generat
 import { sendJson } from '../../../test/modelServer';
 import { seedQuestions } from '../../../test/questions';
 import { SOUND_REPLIES, soundQuestion } from '../../../test/scriptedModel';
-import { addUsage } from '../../db/queries/modelCalls';
+import { addUsage } from '../../db/queries/generation/modelCalls';
 import { requireSyllabus } from '../catalog/lookup';
 import { budgetDay } from '../generation/capacity';
 import { noteBankUse, replenishBanks } from './demand';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Glossary } from '@certspar/core';
 import type { Context } from '../../context';
-import { searchTerms } from '../../db/queries/glossary';
+import { searchTerms } from '../../db/queries/questions/glossary';
 import { completeGlossary, requestTerms } from './demand';
 import { describeFill, requireStanding } from './status';
 import type { Visitor } from './visitors';

@@ -1,6 +1,6 @@
 import type { DataContext } from '../../context';
 import type { Channel } from '../../db/bus';
-import { upsertFill, type FillOrder } from '../../db/queries/fills';
+import { upsertFill, type FillOrder } from '../../db/queries/generation/fills';
 
 /** Tells the workers that there may be a call to make. */
 export const FILL_HINTS: Channel<null> = 'fills';

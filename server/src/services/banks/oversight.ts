@@ -6,8 +6,8 @@ import {
   countRejections,
   listCoverage,
   sumUsage,
-} from '../../db/queries/generationReport';
-import { countLiveCalls } from '../../db/queries/modelCalls';
+} from '../../db/queries/generation/generationReport';
+import { countLiveCalls } from '../../db/queries/generation/modelCalls';
 import { notFound } from '../../errors';
 import { requireActiveCertification, requireSyllabus } from '../catalog/lookup';
 import { budgetDay } from '../generation/capacity';

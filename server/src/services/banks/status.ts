@@ -1,6 +1,6 @@
 import type { BankStatus, FillKind, FillState } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { findStanding } from '../../db/queries/fills';
+import { findStanding } from '../../db/queries/generation/fills';
 import type { FillKey, Wait } from '../../db/tables/generation';
 import { found } from '../../errors';
 

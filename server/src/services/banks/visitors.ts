@@ -1,5 +1,5 @@
 import type { Context, DataContext } from '../../context';
-import { forgetOldBankStarts, recordBankStart } from '../../db/queries/fills';
+import { forgetOldBankStarts, recordBankStart } from '../../db/queries/generation/fills';
 import { inTurn } from '../../db/queries/locks';
 import { rateLimited } from '../../errors';
 import { keyedHash } from '../keyedHash';

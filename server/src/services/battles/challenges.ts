@@ -1,7 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { CHALLENGE_CODE, type Challenge } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findChallenge, isBlockedEitherWay, upsertChallenge } from '../../db/queries/challenges';
+import {
+  findChallenge,
+  isBlockedEitherWay,
+  upsertChallenge,
+} from '../../db/queries/battles/challenges';
 import { Refusal } from '../../errors';
 import { requireActiveCertification } from '../catalog/lookup';
 

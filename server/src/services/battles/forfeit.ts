@@ -1,7 +1,7 @@
 import { advanceBattle } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findBattle } from '../../db/queries/battles';
-import { findPlayerNews } from '../../db/queries/battleSeats';
+import { findBattle } from '../../db/queries/battles/battles';
+import { findPlayerNews } from '../../db/queries/battles/battleSeats';
 import { requireSide } from './results';
 import { settleBattle } from './settlement';
 

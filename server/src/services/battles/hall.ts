@@ -5,7 +5,7 @@ import {
   findBattlesDueBefore,
   findNewerStates,
   type BattleRecord,
-} from '../../db/queries/battles';
+} from '../../db/queries/battles/battles';
 import { found } from '../../errors';
 import { OUTAGE_KNOWN_MS } from './heartbeat';
 import { LiveBattle } from './liveBattle';

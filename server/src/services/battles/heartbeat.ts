@@ -3,7 +3,7 @@ import type { Outage, OutageLookup } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
 import { databaseAccessOf, type Context } from '../../context';
 import { connectDatabase, type Db } from '../../db/connection';
-import { beatHeart, type InstanceRow } from '../../db/queries/instances';
+import { beatHeart, type InstanceRow } from '../../db/queries/battles/instances';
 import { Refusal } from '../../errors';
 
 const BEAT_MS = 1_000;

@@ -1,5 +1,5 @@
 import type { Channel } from '../../db/bus';
-import { deleteWaitingSeat, listInvitations } from '../../db/queries/battleSeats';
+import { deleteWaitingSeat, listInvitations } from '../../db/queries/battles/battleSeats';
 import type { Player } from './player';
 import type { Venue } from './venue';
 

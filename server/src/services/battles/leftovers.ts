@@ -1,6 +1,6 @@
 import type { DataContext } from '../../context';
-import { deleteExpiredChallenges } from '../../db/queries/challenges';
-import { deleteSilentInstances } from '../../db/queries/instances';
+import { deleteExpiredChallenges } from '../../db/queries/battles/challenges';
+import { deleteSilentInstances } from '../../db/queries/battles/instances';
 
 const FORGET_INSTANCE_AFTER_MS = 3_600_000;
 

@@ -11,7 +11,7 @@ import {
   type Side,
 } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
-import { findBattle, updateLiveBattle, type BattleRecord } from '../../db/queries/battles';
+import { findBattle, updateLiveBattle, type BattleRecord } from '../../db/queries/battles/battles';
 import { found } from '../../errors';
 import { Occupant } from './occupant';
 import { persistently } from './persistence';

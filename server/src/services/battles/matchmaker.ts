@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BATTLE, forBoth, openingState, pairContenders, type Pair } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
-import { insertBattle, type BattleRecord } from '../../db/queries/battles';
-import { listWaitingSeats, type Queue, type WaitingSeat } from '../../db/queries/battleSeats';
+import { insertBattle, type BattleRecord } from '../../db/queries/battles/battles';
+import {
+  listWaitingSeats,
+  type Queue,
+  type WaitingSeat,
+} from '../../db/queries/battles/battleSeats';
 import { bankIndex, type BankEntry } from '../bankIndex';
 import type { Hall } from './hall';
 import type { Venue } from './venue';

@@ -5,7 +5,7 @@ import {
   type Question,
   type Side,
 } from '@certspar/core';
-import type { BattleRecord } from '../../db/queries/battles';
+import type { BattleRecord } from '../../db/queries/battles/battles';
 import type { Player } from './player';
 import type { Receipts } from './receipts';
 import { resultOf } from './results';

@@ -1,5 +1,5 @@
 import { standingAnswer, type AnswerReceipt, type BattleAnswer } from '@certspar/core';
-import { findPlayerNews } from '../../db/queries/battleSeats';
+import { findPlayerNews } from '../../db/queries/battles/battleSeats';
 import { Refusal } from '../../errors';
 import type { Arena } from './arena';
 import { sendInvitations } from './invitations';

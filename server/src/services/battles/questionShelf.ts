@@ -2,8 +2,8 @@ import { battlePool, drawForBattle, type Question } from '@certspar/core';
 import { LRUCache } from 'lru-cache';
 import { oncePer } from '../../common/oncePer';
 import type { Context } from '../../context';
-import { findQuestions } from '../../db/queries/questions';
-import { findSeenBits, hasSeen } from '../../db/queries/seenQuestions';
+import { findQuestions } from '../../db/queries/questions/questions';
+import { findSeenBits, hasSeen } from '../../db/queries/practice/seenQuestions';
 import type { BankEntry } from '../bankIndex';
 import { noteBankUse } from '../banks/demand';
 

@@ -1,6 +1,6 @@
 import { otherSide, START_RATING, type QueueJoin, type QueueStatus } from '@certspar/core';
-import { findBattle } from '../../db/queries/battles';
-import { isBlockedEitherWay } from '../../db/queries/challenges';
+import { findBattle } from '../../db/queries/battles/battles';
+import { isBlockedEitherWay } from '../../db/queries/battles/challenges';
 import { found, Refusal } from '../../errors';
 import { currentRating } from '../seasons/ratings';
 import type { Arena } from './arena';

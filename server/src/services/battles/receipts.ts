@@ -1,5 +1,5 @@
 import type { Db } from '../../db/connection';
-import { deleteEndedSeats } from '../../db/queries/battleSeats';
+import { deleteEndedSeats } from '../../db/queries/battles/battleSeats';
 
 /** Results known to have reached their players. Any other is sent again at the next connection. */
 export class Receipts {

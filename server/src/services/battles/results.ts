@@ -12,8 +12,8 @@ import {
   type Side,
 } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findBattle, listEndedBattles, type BattleRecord } from '../../db/queries/battles';
-import { findQuestions } from '../../db/queries/questions';
+import { findBattle, listEndedBattles, type BattleRecord } from '../../db/queries/battles/battles';
+import { findQuestions } from '../../db/queries/questions/questions';
 import { found, Refusal } from '../../errors';
 import { readPage } from '../paging';
 

@@ -9,7 +9,7 @@ import {
 } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { endLiveBattle, type BattleRecord } from '../../db/queries/battles';
+import { endLiveBattle, type BattleRecord } from '../../db/queries/battles/battles';
 import { recordBattleAttempts, type BattleAttempt } from '../practice/battleAttempts';
 import { rateBattle } from '../seasons/ratings';
 

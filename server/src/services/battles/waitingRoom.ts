@@ -5,7 +5,7 @@ import {
   findSeats,
   upsertWaitingSeat,
   type Queue,
-} from '../../db/queries/battleSeats';
+} from '../../db/queries/battles/battleSeats';
 import { notFound, Refusal } from '../../errors';
 import { retiredCertification } from '../catalog/lookup';
 import { checkBattleBank, fillBattleBank } from './bank';

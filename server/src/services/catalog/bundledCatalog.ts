@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import type { DataContext } from '../../context';
-import { storeEntries, type StoredEntry } from '../../db/queries/catalogEntries';
-import { listSearchableCertifications } from '../../db/queries/certifications';
+import { storeEntries, type StoredEntry } from '../../db/queries/catalog/catalogEntries';
+import { listSearchableCertifications } from '../../db/queries/catalog/certifications';
 import { CATALOG_FOLDER } from '../../paths';
 import { checkDrafts, refuseProblems } from './drafts';
 import { readJsonLines } from './files/jsonLines';

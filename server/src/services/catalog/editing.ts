@@ -1,8 +1,8 @@
 import type { CatalogChange, CatalogEntry, CatalogReport } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { findStoredEntries, storeEntries } from '../../db/queries/catalogEntries';
-import { lockSectionQuestions, markActive, markRemoved } from '../../db/queries/removals';
+import { findStoredEntries, storeEntries } from '../../db/queries/catalog/catalogEntries';
+import { lockSectionQuestions, markActive, markRemoved } from '../../db/queries/votes/removals';
 import type { SectionRow } from '../../db/tables/catalog';
 import { found, Refusal } from '../../errors';
 import { replenishBanks } from '../banks/demand';

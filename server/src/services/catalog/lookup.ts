@@ -1,6 +1,6 @@
 import type { Certification, Syllabus } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { findCertification, findSyllabus } from '../../db/queries/certifications';
+import { findCertification, findSyllabus } from '../../db/queries/catalog/certifications';
 import { found, Refusal } from '../../errors';
 
 export async function requireSyllabus(db: Db, certId: string): Promise<Syllabus> {

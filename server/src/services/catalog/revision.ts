@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { isSameName, matchSections, type SectionChange } from '@certspar/core';
-import type { StoredEntry } from '../../db/queries/catalogEntries';
+import type { StoredEntry } from '../../db/queries/catalog/catalogEntries';
 import type { SectionRow } from '../../db/tables/catalog';
 import type { CheckedDraft } from './drafts';
 

@@ -12,7 +12,7 @@ import {
   findBankSizes,
   findCatalogVersion,
   listSearchableCertifications,
-} from '../../db/queries/certifications';
+} from '../../db/queries/catalog/certifications';
 
 // Bank sizes only break ties and change all the time, so they may lag this far behind.
 const BANK_SIZE_LAG_MS = 10_000;

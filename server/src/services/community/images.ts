@@ -10,7 +10,7 @@ import {
   insertImage,
 } from '../../db/queries/community/images';
 import { isBlockedBy } from '../../db/queries/community/people';
-import { updateUser } from '../../db/queries/users';
+import { updateUser } from '../../db/queries/accounts/users';
 import type { Learner } from '../../db/tables/accounts';
 import { found, notFound } from '../../errors';
 import { describeUser } from '../accounts/profile';

@@ -1,7 +1,7 @@
 import { utcDateOf } from '@certspar/core';
 import type { GenerationSettings } from '../../ai/settings';
 import type { Db } from '../../db/connection';
-import { findModelLoad, type ModelLoad } from '../../db/queries/modelCalls';
+import { findModelLoad, type ModelLoad } from '../../db/queries/generation/modelCalls';
 
 /** Growth that nobody waits for may use this much of the concurrency and of the day's budget. */
 const BACKGROUND_SHARE = 0.75;

@@ -2,9 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { FillState, Syllabus } from '@certspar/core';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
-import { endFill, listRunningFills, lockFill, markFillServed } from '../../db/queries/fills';
+import {
+  endFill,
+  listRunningFills,
+  lockFill,
+  markFillServed,
+} from '../../db/queries/generation/fills';
 import { inTurn } from '../../db/queries/locks';
-import { addUsage, deleteLapsedCalls, insertCalls } from '../../db/queries/modelCalls';
+import { addUsage, deleteLapsedCalls, insertCalls } from '../../db/queries/generation/modelCalls';
 import type { Fill, FillKey } from '../../db/tables/generation';
 import { requireSyllabus } from '../catalog/lookup';
 import { Capacity } from './capacity';

@@ -8,7 +8,7 @@ import {
   type RejectionReason,
 } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { deleteDrafts, insertRejections, updateDrafts } from '../../db/queries/drafts';
+import { deleteDrafts, insertRejections, updateDrafts } from '../../db/queries/generation/drafts';
 import type { Draft, Fill } from '../../db/tables/generation';
 import { noteMisses } from './patience';
 import { rejectionOf } from './rejections';

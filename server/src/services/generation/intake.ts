@@ -16,14 +16,14 @@ import type { TaskResult } from '../../ai/tasks/askForList';
 import { TERMS_PER_CALL } from '../../ai/tasks/defineTerms';
 import type { Written } from '../../ai/tasks/writeQuestions';
 import type { Db } from '../../db/connection';
-import { listPossibleRepeats } from '../../db/queries/banks';
+import { listPossibleRepeats } from '../../db/queries/questions/banks';
 import {
   insertDrafts,
   insertRejections,
   type NewDraft,
   type NewRejection,
-} from '../../db/queries/drafts';
-import { insertNewTerms } from '../../db/queries/glossary';
+} from '../../db/queries/generation/drafts';
+import { insertNewTerms } from '../../db/queries/questions/glossary';
 import type { Fill } from '../../db/tables/generation';
 import { noteMisses } from './patience';
 import { rejectionOf } from './rejections';

@@ -1,9 +1,9 @@
 import { sumOf, TopicPlanner, type ModelTask, type Slot, type Syllabus } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { countByTopic } from '../../db/queries/banks';
-import { listUncheckedDrafts } from '../../db/queries/drafts';
-import { searchTerms } from '../../db/queries/glossary';
-import { listCalls } from '../../db/queries/modelCalls';
+import { countByTopic } from '../../db/queries/questions/banks';
+import { listUncheckedDrafts } from '../../db/queries/generation/drafts';
+import { searchTerms } from '../../db/queries/questions/glossary';
+import { listCalls } from '../../db/queries/generation/modelCalls';
 import type { Draft, Fill, Wait } from '../../db/tables/generation';
 import { hasRunDry, isWorthAsking } from './patience';
 

@@ -1,7 +1,7 @@
 import { admitWithinQuota, EMPTY_BANK, guessPointsOf } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { findBank, insertQuestions } from '../../db/queries/banks';
-import { deleteDrafts, listHeldDrafts } from '../../db/queries/drafts';
+import { findBank, insertQuestions } from '../../db/queries/questions/banks';
+import { deleteDrafts, listHeldDrafts } from '../../db/queries/generation/drafts';
 import type { Fill } from '../../db/tables/generation';
 import { isShort } from './battleFit';
 import { notePublished } from './patience';

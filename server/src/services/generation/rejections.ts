@@ -1,6 +1,6 @@
 import type { RejectionReason } from '@certspar/core';
 import { PROMPT_VERSION } from '../../ai/prompts';
-import type { NewRejection } from '../../db/queries/drafts';
+import type { NewRejection } from '../../db/queries/generation/drafts';
 import type { FillKey } from '../../db/tables/generation';
 
 const EXCERPT_LENGTH = 300;

@@ -4,7 +4,7 @@ import { expectFillsToEnd, generationSuite } from '../../../test/generation';
 import { SOUND_REPLIES } from '../../../test/scriptedModel';
 import { createScratchDatabase } from '../../../test/databases';
 import { startTestServer } from '../../../test/testServer';
-import { upsertFill } from '../../db/queries/fills';
+import { upsertFill } from '../../db/queries/generation/fills';
 import { openData } from '../../openData';
 import { orderQuestions, reportGeneration } from '../banks/oversight';
 import { claimCalls } from './dispatch';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { deleteCall, LEASE_SECONDS, renewCalls } from '../../db/queries/modelCalls';
+import { deleteCall, LEASE_SECONDS, renewCalls } from '../../db/queries/generation/modelCalls';
 import { FILL_HINTS } from '../banks/orders';
 import { claimCalls, type Call } from './dispatch';
 import { performCall, settleCall } from './perform';

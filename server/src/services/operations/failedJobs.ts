@@ -1,6 +1,6 @@
 import type { DataContext } from '../../context';
-import { findFailedJobs, requeueFailedJob } from '../../db/queries/failedJobs';
-import { unlockJobsOf } from '../../db/queries/jobs';
+import { findFailedJobs, requeueFailedJob } from '../../db/queries/operations/failedJobs';
+import { unlockJobsOf } from '../../db/queries/operations/jobs';
 import { notFound } from '../../errors';
 
 const MOST_LISTED = 200;

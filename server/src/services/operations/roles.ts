@@ -1,6 +1,6 @@
 import type { RoleChange } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findOperators, updateRole } from '../../db/queries/roles';
+import { findOperators, updateRole } from '../../db/queries/operations/roles';
 import { Refusal } from '../../errors';
 
 export async function listOperators({ db }: DataContext) {

@@ -1,7 +1,7 @@
 import { DAY_MS, hasLapsed, lapseOf, type Membership, type Subscription } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findSubscription, saveSubscription } from '../../db/queries/subscriptions';
-import { lockUser, updateUser } from '../../db/queries/users';
+import { findSubscription, saveSubscription } from '../../db/queries/plans/subscriptions';
+import { lockUser, updateUser } from '../../db/queries/accounts/users';
 import type { Learner } from '../../db/tables/accounts';
 import type { SubscriptionRow } from '../../db/tables/plans';
 import { Refusal, unauthorized } from '../../errors';

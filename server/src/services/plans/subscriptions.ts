@@ -1,6 +1,6 @@
 import type { Membership } from '@certspar/core';
 import type { Context } from '../../context';
-import { claimDueSubscriptions, findSubscription } from '../../db/queries/subscriptions';
+import { claimDueSubscriptions, findSubscription } from '../../db/queries/plans/subscriptions';
 import type { SubscriptionRow } from '../../db/tables/plans';
 import { found, Refusal } from '../../errors';
 import { askStore } from './askStore';

@@ -12,9 +12,9 @@ import {
   insertAttempts,
   type AttemptRow,
   type SavedAttempt,
-} from '../../db/queries/attempts';
-import { saveReviewSteps } from '../../db/queries/reviewItems';
-import { lockStudyRecords } from '../../db/queries/streaks';
+} from '../../db/queries/practice/attempts';
+import { saveReviewSteps } from '../../db/queries/practice/reviewItems';
+import { lockStudyRecords } from '../../db/queries/practice/streaks';
 import type { Learner } from '../../db/tables/accounts';
 import { notFound, unauthorized } from '../../errors';
 import { finishAnsweredSets, saveDeviceSets } from './deviceSets';

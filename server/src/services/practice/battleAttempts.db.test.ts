@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { CERT_ID } from '../../../test/learners';
 import { seedQuestions } from '../../../test/questions';
 import { suiteServer } from '../../../test/testServer';
-import { findSeenBits, hasSeen } from '../../db/queries/seenQuestions';
+import { findSeenBits, hasSeen } from '../../db/queries/practice/seenQuestions';
 import { bankIndex } from '../bankIndex';
 import { recordBattleAttempts } from './battleAttempts';
 

@@ -1,8 +1,8 @@
 import { stepAfterAnswer } from '@certspar/core';
 import { localDateIn } from '../../calendar';
 import type { Db } from '../../db/connection';
-import { insertBattleAttempts } from '../../db/queries/battleAttempts';
-import { lockStudyRecords } from '../../db/queries/streaks';
+import { insertBattleAttempts } from '../../db/queries/practice/battleAttempts';
+import { lockStudyRecords } from '../../db/queries/practice/streaks';
 import { updateStreak } from './streaks';
 
 export interface BattleAttempt {

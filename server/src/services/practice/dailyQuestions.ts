@@ -1,6 +1,10 @@
 import { shiftDate, shuffled, type LocalDate } from '@certspar/core';
 import type { Context } from '../../context';
-import { listDailyPicks, offerDailyPicks, type DailyPick } from '../../db/queries/dailyQuestions';
+import {
+  listDailyPicks,
+  offerDailyPicks,
+  type DailyPick,
+} from '../../db/queries/practice/dailyQuestions';
 import type { BankEntry } from '../bankIndex';
 
 /** A question comes round again no sooner than this, if the bank has others. */

@@ -1,7 +1,7 @@
 import { deviceSetSchema, SET_SIZE } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import type { AttemptRow, KnownSet } from '../../db/queries/attempts';
-import { finishSets, saveSets, type SetRow } from '../../db/queries/practiceSessions';
+import type { AttemptRow, KnownSet } from '../../db/queries/practice/attempts';
+import { finishSets, saveSets, type SetRow } from '../../db/queries/practice/practiceSessions';
 import { queueDiagnosis } from '../study/diagnosis';
 import { placeInTime, type Arrival } from './marking';
 

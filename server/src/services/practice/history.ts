@@ -11,8 +11,8 @@ import {
   findAttemptedQuestion,
   listAttempts,
   listModeTotals,
-} from '../../db/queries/attemptHistory';
-import { findQuestions } from '../../db/queries/questions';
+} from '../../db/queries/practice/attemptHistory';
+import { findQuestions } from '../../db/queries/questions/questions';
 import { notFound } from '../../errors';
 import { readPage } from '../paging';
 

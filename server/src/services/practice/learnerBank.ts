@@ -1,8 +1,8 @@
 import { drawQuestions, sumOf, type LocalDate } from '@certspar/core';
 import { oncePer } from '../../common/oncePer';
 import type { Context } from '../../context';
-import { findDrawFacts } from '../../db/queries/drawFacts';
-import { hasSeen } from '../../db/queries/seenQuestions';
+import { findDrawFacts } from '../../db/queries/practice/drawFacts';
+import { hasSeen } from '../../db/queries/practice/seenQuestions';
 import { found } from '../../errors';
 import { bankIndex, type BankEntry } from '../bankIndex';
 

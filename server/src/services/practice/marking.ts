@@ -8,7 +8,7 @@ import {
 } from '@certspar/core';
 import { z } from 'zod';
 import { localDateIn } from '../../calendar';
-import type { AttemptRow, KnownSet, QuestionKey } from '../../db/queries/attempts';
+import type { AttemptRow, KnownSet, QuestionKey } from '../../db/queries/practice/attempts';
 
 /** A question left open for longer was not being thought about. */
 const LONGEST_ANSWER_MS = 3_600_000;

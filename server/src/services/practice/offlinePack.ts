@@ -6,7 +6,7 @@ import {
   type PackRequest,
 } from '@certspar/core';
 import type { Context } from '../../context';
-import { findQuestions, listRemovedIds } from '../../db/queries/questions';
+import { findQuestions, listRemovedIds } from '../../db/queries/questions/questions';
 import type { Learner } from '../../db/tables/accounts';
 import { requestQuestions } from '../banks/demand';
 import { pickDailyQuestions } from './dailyQuestions';

@@ -1,7 +1,7 @@
 import { allowanceOf, type StudyOverview, type UsageReply } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findStudyOverview } from '../../db/queries/studyOverview';
-import { findWeeklyUsage } from '../../db/queries/usage';
+import { findStudyOverview } from '../../db/queries/practice/studyOverview';
+import { findWeeklyUsage } from '../../db/queries/practice/usage';
 import type { Learner } from '../../db/tables/accounts';
 import { found } from '../../errors';
 import { learnerCalendar } from './today';

@@ -7,8 +7,8 @@ import {
 } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { findQuestions } from '../../db/queries/questions';
-import { listReviewRows, type ReviewScope } from '../../db/queries/reviewItems';
+import { findQuestions } from '../../db/queries/questions/questions';
+import { listReviewRows, type ReviewScope } from '../../db/queries/practice/reviewItems';
 import type { Learner } from '../../db/tables/accounts';
 import { learnerCalendar } from './today';
 

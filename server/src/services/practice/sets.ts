@@ -8,9 +8,9 @@ import {
   type SetRequest,
 } from '@certspar/core';
 import type { Context } from '../../context';
-import type { OpenSet } from '../../db/queries/drawFacts';
-import { finishSets, insertSet, shortenSet } from '../../db/queries/practiceSessions';
-import { findQuestions } from '../../db/queries/questions';
+import type { OpenSet } from '../../db/queries/practice/drawFacts';
+import { finishSets, insertSet, shortenSet } from '../../db/queries/practice/practiceSessions';
+import { findQuestions } from '../../db/queries/questions/questions';
 import type { Learner } from '../../db/tables/accounts';
 import { notFound, rateLimited, Refusal } from '../../errors';
 import { noteBankUse } from '../banks/demand';

@@ -1,7 +1,7 @@
 import { extendStreak, NO_STREAK, type LocalDate, type Streak } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { listStudyDates, type StreakHolder } from '../../db/queries/streaks';
-import { updateUser } from '../../db/queries/users';
+import { listStudyDates, type StreakHolder } from '../../db/queries/practice/streaks';
+import { updateUser } from '../../db/queries/accounts/users';
 
 /** Brings a locked learner's streak up to date with attempts just saved on these days. */
 export async function updateStreak(

@@ -1,6 +1,6 @@
 import { TRIAL_SIZE, type BankStatus, type TrialSet } from '@certspar/core';
 import type { Context } from '../../context';
-import { findQuestions, listOldestPracticeIds } from '../../db/queries/questions';
+import { findQuestions, listOldestPracticeIds } from '../../db/queries/questions/questions';
 import { requireActiveCertification } from '../catalog/lookup';
 import { requireQuestions } from './awaitedBank';
 

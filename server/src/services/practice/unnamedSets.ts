@@ -1,6 +1,6 @@
 import { countsToLimit, type Attempt } from '@certspar/core';
 import type { Db } from '../../db/connection';
-import { listLatestSets, type StartedSet } from '../../db/queries/latestSets';
+import { listLatestSets, type StartedSet } from '../../db/queries/practice/latestSets';
 
 const SETS_RECALLED = 10;
 /** How far a device's clock may be behind for its answer to be taken as part of a set. */

@@ -8,7 +8,7 @@ import {
   type SeasonChoice,
 } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findSeasonTable } from '../../db/queries/rankings';
+import { findSeasonTable } from '../../db/queries/seasons/rankings';
 import type { Learner } from '../../db/tables/accounts';
 import { found } from '../../errors';
 

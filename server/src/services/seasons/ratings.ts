@@ -6,7 +6,7 @@ import {
   lockRatings,
   saveRatingChanges,
   type RatingChange,
-} from '../../db/queries/ratings';
+} from '../../db/queries/seasons/ratings';
 
 interface RankedBattle {
   battleId: string;

@@ -1,6 +1,6 @@
 import { seasonAt, seasonBefore } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { deleteRatingChangesBefore } from '../../db/queries/ratings';
+import { deleteRatingChangesBefore } from '../../db/queries/seasons/ratings';
 
 /**
  * The calendar alone opens and freezes seasons. All that is left to do when the week turns is to

@@ -1,7 +1,7 @@
 import { ASK_AI, type AnswerEvent } from '@certspar/core';
 import { answerLearner } from '../../ai/tasks/answerLearner';
 import type { Context } from '../../context';
-import { deleteExchange, updateExchange } from '../../db/queries/aiExchanges';
+import { deleteExchange, updateExchange } from '../../db/queries/study/aiExchanges';
 import type { Admission } from './threads';
 
 interface Listener {

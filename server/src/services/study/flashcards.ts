@@ -1,7 +1,7 @@
 import { stateAfterMark, type CardMark, type CardState, type Flashcard } from '@certspar/core';
 import type { DataContext } from '../../context';
 import type { Db } from '../../db/connection';
-import { listCardTerms, saveCardStates } from '../../db/queries/cardStates';
+import { listCardTerms, saveCardStates } from '../../db/queries/study/cardStates';
 import { inTurn } from '../../db/queries/locks';
 import type { Learner } from '../../db/tables/accounts';
 import { placeInTime } from '../practice/marking';

@@ -1,7 +1,7 @@
 import { aiQuestionsLeft, type AiThread, type AskRequest } from '@certspar/core';
 import type { Inquiry } from '../../ai/tasks/answerLearner';
 import type { DataContext } from '../../context';
-import { findThreadFacts, insertExchange } from '../../db/queries/aiExchanges';
+import { findThreadFacts, insertExchange } from '../../db/queries/study/aiExchanges';
 import { inTurn } from '../../db/queries/locks';
 import type { Learner } from '../../db/tables/accounts';
 import { Refusal } from '../../errors';

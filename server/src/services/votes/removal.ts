@@ -1,7 +1,7 @@
 import { isVotedOut, type QuestionRecord } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { lockDislikedQuestions, markActive, markRemoved } from '../../db/queries/removals';
-import { overruleBadVotes } from '../../db/queries/votes';
+import { lockDislikedQuestions, markActive, markRemoved } from '../../db/queries/votes/removals';
+import { overruleBadVotes } from '../../db/queries/votes/votes';
 import { Refusal } from '../../errors';
 import { replenishBanks } from '../banks/demand';
 import { requireSyllabus } from '../catalog/lookup';

@@ -12,10 +12,10 @@ import {
   countFirstAnswers,
   findSuspectKeys,
   recountSomeSuspectKeys,
-} from '../../db/queries/firstAnswers';
-import { findQuestions } from '../../db/queries/questions';
-import { findRemoval, listRemovals } from '../../db/queries/removals';
-import { countBadVoteReasons } from '../../db/queries/votes';
+} from '../../db/queries/votes/firstAnswers';
+import { findQuestions } from '../../db/queries/questions/questions';
+import { findRemoval, listRemovals } from '../../db/queries/votes/removals';
+import { countBadVoteReasons } from '../../db/queries/votes/votes';
 import { found } from '../../errors';
 import { requireSyllabus } from '../catalog/lookup';
 import { readPage } from '../paging';

@@ -1,6 +1,6 @@
 import type { Vote, VoteReply } from '@certspar/core';
 import type { DataContext } from '../../context';
-import { findTally, saveVote } from '../../db/queries/votes';
+import { findTally, saveVote } from '../../db/queries/votes/votes';
 import { found, Refusal } from '../../errors';
 
 export async function castVote(
