@@ -14,7 +14,7 @@ export default function AppText({ variant = 'body', tone, align, grow, style, ..
   const isDisplaySize = variant === 'title' || variant.startsWith('figure');
   return (
     <Text
-      maxFontSizeMultiplier={isDisplaySize ? 1.3 : 2}
+      maxFontSizeMultiplier={isDisplaySize ? theme.growth.display : theme.growth.reading}
       style={[
         theme.type[variant],
         { color, textAlign: align, flexShrink: 1 },

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { theme, type Tone } from '../constants/theme';
+import { useRoom } from '../hooks/useRoom';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
+import Spinner from './Spinner';
 import Tappable from './Tappable';
 
 type Kind = 'primary' | 'secondary' | 'tinted' | 'quiet' | 'danger';
@@ -33,6 +35,8 @@ const LABEL_TONES: Record<Kind, Tone> = {
 export default function Button(props: Props) {
   const { label, onPress, kind = 'primary', icon, trailing, compact, flex, busy, disabled } = props;
   const tone = disabled ? 'faint' : LABEL_TONES[kind];
+  const { isCrowded } = useRoom();
+  const sharesRow = compact || flex !== undefined;
   return (
     <Tappable
       aria-label={label}
@@ -47,9 +51,16 @@ export default function Button(props: Props) {
         flex !== undefined && { flex },
       ]}
     >
-      {busy && <ActivityIndicator color={theme.colors[tone]} aria-hidden />}
-      {!busy && icon && <Icon name={icon} size={18} tone={tone === 'text' ? 'accent' : tone} />}
-      <AppText variant={compact ? 'bodyStrong' : 'button'} tone={tone} align="center">
+      {busy && <Spinner inline tone={tone} />}
+      {!busy && !isCrowded && icon && (
+        <Icon name={icon} size={18} tone={tone === 'text' ? 'accent' : tone} />
+      )}
+      <AppText
+        variant={compact ? 'bodyStrong' : 'button'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={sharesRow ? theme.growth.pinned : theme.growth.reading}
+      >
         {label}
       </AppText>
       {trailing}

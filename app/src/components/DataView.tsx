@@ -21,7 +21,7 @@ export default function DataView<Data>({ source, children }: Props<Data>) {
         icon="cloud-offline"
         hue="caution"
         title="Needs connection."
-        detail="This will load as soon as you're back online."
+        detail="This loads once you're back online."
       />
     );
   }

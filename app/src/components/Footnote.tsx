@@ -1,7 +1,16 @@
 import type { TextProps } from 'react-native';
+import { theme } from '../constants/theme';
 import AppText from './AppText';
 
 /** A quiet, centred line, such as the one above a screen's main button. */
 export default function Footnote(props: TextProps) {
-  return <AppText variant="small" tone="faint" align="center" {...props} />;
+  return (
+    <AppText
+      variant="small"
+      tone="faint"
+      align="center"
+      maxFontSizeMultiplier={theme.growth.pinned}
+      {...props}
+    />
+  );
 }

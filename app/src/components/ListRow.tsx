@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme, type Hue } from '../constants/theme';
+import { useRoom } from '../hooks/useRoom';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
@@ -14,19 +15,21 @@ interface Props {
   hue?: Hue;
   /** In place of the icon, such as an avatar. */
   leading?: ReactNode;
-  /** In place of the chevron that a pressable row gets. */
+  /** In place of the chevron that a pressable row gets. `false` suits a row that leads nowhere. */
   trailing?: ReactNode;
-  /** Cuts the title and the detail to this many lines each. */
+  /** Cuts the title and the detail to this many lines each, or twice as many in large text. */
   lines?: number;
   onPress?(): void;
 }
 
 /** One line of a `RowGroup` or a list. */
 export default function ListRow(props: Props) {
-  const { title, detail, icon, hue, leading, trailing, lines, onPress } = props;
+  const { title, detail, icon, hue, leading, trailing, onPress } = props;
+  const { isCrowded } = useRoom();
+  const lines = props.lines && props.lines * (isCrowded ? 2 : 1);
   const content = (
     <>
-      {icon ? <IconTile icon={icon} hue={hue} /> : leading}
+      {icon && !isCrowded ? <IconTile icon={icon} hue={hue} /> : leading}
       <Stack grow>
         <AppText variant="heading" numberOfLines={lines}>
           {title}

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { theme, type Hue } from '../constants/theme';
+import { useMotion } from '../hooks/useMotion';
 
 interface Props {
   /** From 0 to 1. */
@@ -10,6 +12,7 @@ interface Props {
 
 export default function Meter({ share, label, hue = 'accent' }: Props) {
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const motion = useMotion('bar');
   return (
     <View
       accessible
@@ -20,7 +23,9 @@ export default function Meter({ share, label, hue = 'accent' }: Props) {
       aria-valuenow={percent}
       style={[styles.bar, styles.track]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.colors[hue] }]} />
+      <Animated.View
+        style={[styles.bar, motion, { width: `${percent}%`, backgroundColor: theme.colors[hue] }]}
+      />
     </View>
   );
 }

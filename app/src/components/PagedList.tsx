@@ -23,6 +23,8 @@ export default function PagedList<Item extends { id: string | number }>(props: P
   const staleNotice = source.data && <ErrorNotice error={source.error} onRetry={source.reload} />;
   return (
     <FlatList
+      // So that a keyboard can scroll a list which holds no control.
+      tabIndex={0}
       data={source.data}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => renderItem(item)}

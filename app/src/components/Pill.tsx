@@ -16,7 +16,11 @@ export default function Pill({ label, icon, trailingIcon, hue }: Props) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} tone={hue} />}
-      <AppText variant="smallStrong" tone={hue ?? 'soft'}>
+      <AppText
+        variant="smallStrong"
+        tone={hue ?? 'soft'}
+        maxFontSizeMultiplier={theme.growth.pinned}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={12} tone={hue} />}

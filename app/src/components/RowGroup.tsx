@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import AppText from './AppText';
 import Card from './Card';
+import GroupLabel from './GroupLabel';
 import Rule from './Rule';
 import Stack from './Stack';
 
@@ -14,11 +14,7 @@ export default function RowGroup({ label, children }: Props) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Stack gap="sm">
-      {label !== undefined && (
-        <AppText variant="label" role="heading">
-          {label}
-        </AppText>
-      )}
+      {label !== undefined && <GroupLabel>{label}</GroupLabel>}
       <Card flush>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

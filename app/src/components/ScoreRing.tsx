@@ -1,4 +1,5 @@
 import { accuracyOf } from '@certspar/core';
+import { theme } from '../constants/theme';
 import AppText from './AppText';
 import Ring from './Ring';
 import Stack from './Stack';
@@ -13,7 +14,7 @@ export default function ScoreRing({ score, compact }: Props) {
     <Stack accessible role="group" aria-label={`${score.correct} of ${score.answered} right`}>
       <Ring share={accuracyOf(score)} size={compact ? 96 : 136} thickness={compact ? 8 : 11}>
         <AppText variant={compact ? 'figureLarge' : 'figureHuge'}>{score.correct}</AppText>
-        <AppText variant="label" maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" maxFontSizeMultiplier={theme.growth.display}>
           of {score.answered}
         </AppText>
       </Ring>

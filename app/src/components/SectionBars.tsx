@@ -1,4 +1,5 @@
 import { accuracyOf, type SetScore } from '@certspar/core';
+import { useRoom } from '../hooks/useRoom';
 import { accuracyHue, percentOf } from '../utils/studyWording';
 import AppText from './AppText';
 import Card from './Card';
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export default function SectionBars({ sections }: Props) {
+  const { isCrowded } = useRoom();
   return (
     <Card>
       <AppText variant="label" role="heading">
@@ -21,10 +23,8 @@ export default function SectionBars({ sections }: Props) {
         const share = accuracyOf(section);
         return (
           <Stack key={id} gap="xs">
-            <Row align="flex-end">
-              <AppText variant="bodyStrong" grow>
-                {name}
-              </AppText>
+            <Row wrap={isCrowded} align="flex-end" justify="space-between">
+              <AppText variant="bodyStrong">{name}</AppText>
               <Row>
                 <AppText variant="small" tone="faint">
                   {correct} of {answered}

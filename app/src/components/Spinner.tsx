@@ -1,15 +1,16 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { theme } from '../constants/theme';
+import { theme, type Tone } from '../constants/theme';
 
-export default function Spinner() {
-  return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={theme.colors.accent}
-      style={styles.area}
-    />
-  );
+interface Props {
+  /** Small and unspoken, beside words that say what is awaited. */
+  inline?: boolean;
+  tone?: Tone;
+}
+
+export default function Spinner({ inline, tone = 'accent' }: Props) {
+  const color = theme.colors[tone];
+  if (inline) return <ActivityIndicator aria-hidden color={color} />;
+  return <ActivityIndicator aria-label="Loading" size="large" color={color} style={styles.area} />;
 }
 
 const styles = StyleSheet.create({

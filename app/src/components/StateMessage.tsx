@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { theme, type Hue } from '../constants/theme';
+import { useRoom } from '../hooks/useRoom';
 import AppText from './AppText';
 import Button from './Button';
 import type { IconName } from './Icon';
@@ -19,9 +20,10 @@ interface Props {
 
 /** Fills a screen that has nothing else to show: empty, failed, offline or at a limit. */
 export default function StateMessage({ icon, hue, title, detail, onRetry, children }: Props) {
+  const { isCrowded } = useRoom();
   return (
     <Stack gap="md" align="center" justify="center" style={styles.area}>
-      <IconTile icon={icon} hue={hue} size={64} />
+      {!isCrowded && <IconTile icon={icon} hue={hue} size={64} />}
       <AppText variant="question" align="center" role="heading">
         {title}
       </AppText>

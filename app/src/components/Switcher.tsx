@@ -24,7 +24,12 @@ export default function Switcher<Value extends string>({ options, value, onChang
             onPress={() => onChange(option.value)}
             style={[styles.option, isChosen && styles.chosen]}
           >
-            <AppText variant="bodyStrong" tone={isChosen ? 'accent' : 'soft'} align="center">
+            <AppText
+              variant="bodyStrong"
+              tone={isChosen ? 'accent' : 'soft'}
+              align="center"
+              maxFontSizeMultiplier={theme.growth.pinned}
+            >
               {option.label}
             </AppText>
           </Tappable>

@@ -1,22 +1,23 @@
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { theme } from '../constants/theme';
+import { useMotion } from '../hooks/useMotion';
 
-interface Props extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+type Props = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & Pick<ViewProps, 'style'>;
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: big enough for a thumb, and visibly pressed. */
 export default function Tappable({ style, ...rest }: Props) {
+  const [isPressed, setPressed] = useState(false);
+  const motion = useMotion('press');
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[styles.target, style, motion, isPressed && !rest.disabled && styles.pressed]}
       {...rest}
     />
   );

@@ -19,7 +19,7 @@ export default function TextBox({ label, icon, invalid, style, ...rest }: TextBo
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={theme.growth.reading}
         placeholderTextColor={theme.colors.faint}
         cursorColor={theme.colors.accent}
         onFocus={() => setFocused(true)}
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     ...theme.type.input,
     flex: 1,
     minWidth: 0,
+    minHeight: theme.size.touch,
     alignSelf: 'stretch',
     paddingVertical: theme.space.md,
     color: theme.colors.text,

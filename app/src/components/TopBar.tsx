@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { theme } from '../constants/theme';
 import { useLeave } from '../hooks/useLeave';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -27,13 +28,23 @@ export default function TopBar(props: Props) {
     <>
       {eyebrow !== undefined && (
         <Row gap="xs">
-          <AppText variant="label" tone="accent" numberOfLines={1}>
+          <AppText
+            variant="label"
+            tone="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={theme.growth.pinned}
+          >
             {eyebrow}
           </AppText>
           {onChangeCertification && <Icon name="chevron-down" size={14} tone="accent" />}
         </Row>
       )}
-      <AppText variant={compact ? 'question' : 'title'} role="heading" numberOfLines={2}>
+      <AppText
+        variant={compact ? 'question' : 'title'}
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={theme.growth.display}
+      >
         {title}
       </AppText>
     </>

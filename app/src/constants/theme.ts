@@ -68,6 +68,8 @@ export const theme = {
       textTransform: 'uppercase',
     },
   },
+  /** How far text follows the system's size. What is pinned or already large leaves room for the rest. */
+  growth: { reading: 2, pinned: 1.4, display: 1.3 },
   codeFont: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   /** Milliseconds. */
   motion: { press: 120, reveal: 200, bar: 400 },

@@ -21,7 +21,7 @@ import type { ScreenProps } from '../navigation/types';
 import { BATTLE_FORMAT } from '../utils/battleWording';
 
 export default function BattleLobbyScreen({ navigation }: ScreenProps<'BattleLobby'>) {
-  const { targetCertId } = useLearner();
+  const { targetCertId, targetCertName } = useLearner();
   const { search, failure, joinQueue, cancel } = useSearch();
   const isOffline = !useOnline();
   const [isTypingCode, setTypingCode] = useState(false);
@@ -52,7 +52,13 @@ export default function BattleLobbyScreen({ navigation }: ScreenProps<'BattleLob
 
   return (
     <Screen
-      header={search ? <TopBar title="Battle" /> : <TargetTopBar title="Battle" />}
+      header={
+        search ? (
+          <TopBar eyebrow={targetCertName} title="Battle" />
+        ) : (
+          <TargetTopBar title="Battle" />
+        )
+      }
       footer={footer}
     >
       <OfflineNotice consequence="Battles need a connection." />

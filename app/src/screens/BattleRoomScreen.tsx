@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
 import Countdown from '../components/battle/Countdown';
 import OpenQuestion from '../components/battle/OpenQuestion';
 import RoomHeader from '../components/battle/RoomHeader';
@@ -13,15 +13,13 @@ import Spinner from '../components/Spinner';
 import StateMessage from '../components/StateMessage';
 import TopBar from '../components/TopBar';
 import { useBattleRoom } from '../hooks/battle/useBattleRoom';
+import { useRoom } from '../hooks/useRoom';
 import type { ScreenProps } from '../navigation/types';
-
-const ROOMY_HEIGHT = 780;
 
 export default function BattleRoomScreen({ navigation }: ScreenProps<'BattleRoom'>) {
   const room = useBattleRoom();
   const { start, bout, question, takeOver } = room;
-  const { height, fontScale } = useWindowDimensions();
-  const compact = height / fontScale < ROOMY_HEIGHT;
+  const compact = useRoom().isShort;
   const scroll = useRef<ScrollView>(null);
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [question?.id]);
 

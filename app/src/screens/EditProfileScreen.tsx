@@ -6,6 +6,7 @@ import OfflineNotice from '../components/OfflineNotice';
 import AvatarEditor from '../components/profile/AvatarEditor';
 import ProfileFormFields from '../components/profile/ProfileFormFields';
 import Screen from '../components/Screen';
+import Stack from '../components/Stack';
 import TopBar from '../components/TopBar';
 import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useLearner } from '../hooks/useLearner';
@@ -34,8 +35,10 @@ export default function EditProfileScreen() {
       }
     >
       <OfflineNotice consequence="Saving needs a connection." />
-      <AvatarEditor />
-      <ProfileFormFields control={form.control} />
+      <Stack gap="xl">
+        <AvatarEditor />
+        <ProfileFormFields control={form.control} />
+      </Stack>
       {leaving && (
         <ConfirmSheet
           title="Discard your changes?"

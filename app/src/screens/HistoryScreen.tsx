@@ -2,6 +2,7 @@ import { accuracyOf, type AttemptMode } from '@certspar/core';
 import { useState } from 'react';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
+import GroupLabel from '../components/GroupLabel';
 import Icon from '../components/Icon';
 import ListRow from '../components/ListRow';
 import PagedList from '../components/PagedList';
@@ -23,7 +24,7 @@ export default function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const history = useHistory(shownMode);
 
   const byMode = (
-    <Stack gap="lg">
+    <Stack gap="md">
       <RowGroup label="By mode">
         {totals
           .filter(({ mode }) => !shownMode || mode === shownMode)
@@ -45,9 +46,7 @@ export default function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             />
           ))}
       </RowGroup>
-      <AppText variant="label" role="heading">
-        Latest first
-      </AppText>
+      <GroupLabel>Latest first</GroupLabel>
     </Stack>
   );
 

@@ -5,6 +5,7 @@ import CommentCard from '../components/community/CommentCard';
 import PostCard from '../components/community/PostCard';
 import DataView from '../components/DataView';
 import DraftComposer from '../components/DraftComposer';
+import GroupLabel from '../components/GroupLabel';
 import OfflineNotice from '../components/OfflineNotice';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
@@ -52,11 +53,9 @@ export default function PostScreen({ route }: ScreenProps<'Post'>) {
           <PagedList
             source={comments}
             header={
-              <Stack gap="lg">
+              <Stack gap="md">
                 <PostCard post={shown} onDeleted={leave} />
-                <AppText variant="label" role="heading">
-                  Latest comments
-                </AppText>
+                <GroupLabel>Latest comments</GroupLabel>
               </Stack>
             }
             renderItem={(comment) => <CommentCard comment={comment} />}

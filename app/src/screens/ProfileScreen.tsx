@@ -24,6 +24,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     <Screen
       header={
         <TopBar
+          eyebrow="You and your settings"
           title="Profile"
           trailing={<IconButton icon="pencil" label="Edit profile" onPress={edit} />}
         />
@@ -33,6 +34,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         leading={<Avatar person={learner} size={56} hue="accent" />}
         title={displayName}
         detail={email ?? undefined}
+        lines={1}
         onPress={edit}
       />
       <ProfileFigures />
@@ -40,7 +42,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <ListRow
           icon="time"
           title="History"
-          detail="The questions that you have answered"
+          detail="Every answer you have given"
           onPress={() => navigation.navigate('History')}
         />
         <ListRow

@@ -1,6 +1,5 @@
 import type { Certification, SeasonChoice } from '@certspar/core';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import CertificationSheet from '../components/catalog/CertificationSheet';
 import DataView from '../components/DataView';
 import Screen from '../components/Screen';
@@ -10,10 +9,8 @@ import Stack from '../components/Stack';
 import TopBar from '../components/TopBar';
 import { useRankings } from '../hooks/seasons/useRankings';
 import { useLearner } from '../hooks/useLearner';
+import { useRoom } from '../hooks/useRoom';
 import type { ScreenProps } from '../navigation/types';
-
-/** Below this, at ordinary text size, the title and the countdown do not fit on one line. */
-const ONE_LINE_WIDTH = 360;
 
 export default function RankingsScreen({ navigation, route }: ScreenProps<'Rankings'>) {
   const { targetCertId, targetCertName } = useLearner();
@@ -22,12 +19,11 @@ export default function RankingsScreen({ navigation, route }: ScreenProps<'Ranki
   const [isChoosing, setChoosing] = useState(false);
   const [chosen, setChosen] = useState<Certification>();
   const source = useRankings(certId, season);
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useRoom();
 
   const known = [chosen, { id: targetCertId, name: targetCertName }];
   const certName = source.data?.certName ?? known.find((one) => one?.id === certId)?.name;
   const canJoin = season === 'current' && certId === targetCertId;
-  const fitsOneLine = width / fontScale >= ONE_LINE_WIDTH;
   const picker = <SeasonPicker value={season} season={source.data?.season} onChange={setSeason} />;
 
   return (
@@ -40,9 +36,9 @@ export default function RankingsScreen({ navigation, route }: ScreenProps<'Ranki
             title="Rankings"
             eyebrow={certName ?? 'Certification'}
             onChangeCertification={() => setChoosing(true)}
-            trailing={fitsOneLine && picker}
+            trailing={!isNarrow && picker}
           />
-          {!fitsOneLine && picker}
+          {isNarrow && picker}
         </Stack>
       }
     >

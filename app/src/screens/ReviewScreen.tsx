@@ -1,6 +1,6 @@
-import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Footnote from '../components/Footnote';
+import GroupLabel from '../components/GroupLabel';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import StateMessage from '../components/StateMessage';
@@ -46,9 +46,7 @@ export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
     >
       <PagedList
         source={source}
-        header={
-          count > 0 ? <AppText variant="label">{dueCount(count)} due today</AppText> : undefined
-        }
+        header={count > 0 ? <GroupLabel>{dueCount(count)} due today</GroupLabel> : undefined}
         renderItem={(item) => <DueReviewRow item={item} />}
         empty={
           <StateMessage

@@ -1,15 +1,14 @@
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import TargetTopBar from '../components/catalog/TargetTopBar';
 import DataView from '../components/DataView';
 import Figure from '../components/Figure';
 import ListRow from '../components/ListRow';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import SyncNotice from '../components/SyncNotice';
-import TopBar from '../components/TopBar';
 import { useStudyProgress, type StudyProgress } from '../hooks/practice/useStudyProgress';
-import { useLearner } from '../hooks/useLearner';
 import type { ScreenProps } from '../navigation/types';
 import { dueCount } from '../utils/studyWording';
 
@@ -21,11 +20,10 @@ function sectionAllowance({ allowance, openSectionId }: StudyProgress): string {
 }
 
 export default function StudyScreen({ navigation }: ScreenProps<'Study'>) {
-  const { targetCertName } = useLearner();
   const source = useStudyProgress();
 
   return (
-    <Screen header={<TopBar eyebrow={targetCertName} title="Study" />}>
+    <Screen header={<TargetTopBar title="Study" />}>
       <DataView source={source}>
         {({ reviewsDue }) => (
           <>
@@ -59,21 +57,21 @@ export default function StudyScreen({ navigation }: ScreenProps<'Study'>) {
         />
         <ListRow
           icon="albums"
-          hue="caution"
+
           title="Flashcards"
           detail="Sort key terms into known and unknown"
           onPress={() => navigation.navigate('Flashcards')}
         />
         <ListRow
           icon="book"
-          hue="right"
+
           title="Glossary"
           detail="Look up a term"
           onPress={() => navigation.navigate('Glossary')}
         />
         <ListRow
           icon="sparkles"
-          hue="opponent"
+
           title="Diagnosis"
           detail="Your weak areas, and what to do next"
           onPress={() => navigation.navigate('Diagnosis')}

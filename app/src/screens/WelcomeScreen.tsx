@@ -8,10 +8,13 @@ import CertificationSearch from '../components/catalog/CertificationSearch';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import Stack from '../components/Stack';
+import { theme } from '../constants/theme';
+import { useRoom } from '../hooks/useRoom';
 import type { ScreenProps } from '../navigation/types';
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const [query, setQuery] = useState('');
+  const { isCrowded } = useRoom();
   // With the keyboard up, the results need all the room.
   const isSearching = query !== '';
 
@@ -33,7 +36,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         !isSearching && (
           <>
             <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
-            <ProviderButtons />
+            {!isCrowded && <ProviderButtons />}
           </>
         )
       }
@@ -43,15 +46,18 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <AppText variant="title" role="heading">
             Which exam is next?
           </AppText>
-          <AppText tone="soft">Pick yours and try 3 questions. No account needed.</AppText>
+          <AppText tone="soft" maxFontSizeMultiplier={theme.growth.pinned}>
+            Pick yours and try 3 questions. No account needed.
+          </AppText>
         </Stack>
       )}
-      {!isSearching && <HeldTrialCard />}
       <CertificationSearch
         query={query}
         onChangeQuery={setQuery}
         onChoose={({ id }) => navigation.navigate('Trial', { certId: id })}
-      />
+      >
+        <HeldTrialCard />
+      </CertificationSearch>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { otherSide, type BattleResult, type Side } from '@certspar/core';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useRoom } from '../../hooks/useRoom';
 import { signed, whyUnrated } from '../../utils/battleWording';
 import { grouped } from '../../utils/wording';
 import AppText from '../AppText';
@@ -16,10 +17,8 @@ interface Props {
   result: BattleResult;
 }
 
-const WIDTH_FOR_AVATARS = 350;
-
 function Corner({ result, side }: Props & { side: Side }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useRoom();
   const isYou = side === result.side;
   const name = isYou ? 'You' : result.players[side].displayName;
   const hue = isYou ? 'accent' : 'opponent';
@@ -33,7 +32,7 @@ function Corner({ result, side }: Props & { side: Side }) {
       aria-label={`${name}: ${result.scores[side]} points`}
       style={!isYou && styles.mirrored}
     >
-      {width / fontScale >= WIDTH_FOR_AVATARS && <Avatar person={result.players[side]} hue={hue} />}
+      {!isNarrow && <Avatar person={result.players[side]} hue={hue} />}
       <Stack grow>
         <AppText variant="smallStrong" tone="soft" align={align} numberOfLines={1}>
           {name}

@@ -40,9 +40,9 @@ export default function NextBattle({ result, onSearch }: Props) {
     <>
       <ErrorNotice error={failure} />
       <Row align="stretch">
-        <Button flex={3} icon="flash" label="Battle again" onPress={battleAgain} />
+        <Button flex={1} icon="flash" label="Battle again" onPress={battleAgain} />
         {hasRival && !isBetweenFriends && (
-          <Button flex={2} kind="tinted" label="Rematch" onPress={() => askForRematch(result)} />
+          <Button flex={1} kind="tinted" label="Rematch" onPress={() => askForRematch(result)} />
         )}
       </Row>
     </>

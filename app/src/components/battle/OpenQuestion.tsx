@@ -8,6 +8,7 @@ import AppText from '../AppText';
 import Footnote from '../Footnote';
 import Pill from '../Pill';
 import Choices from '../question/Choices';
+import Stem from '../question/Stem';
 import Row from '../Row';
 import Stack from '../Stack';
 
@@ -53,14 +54,12 @@ export default function OpenQuestion(props: Props) {
         </AppText>
         <Badge {...props} />
       </Row>
-      <AppText
-        variant={compact ? 'heading' : isLong ? 'question' : 'headline'}
-        role="heading"
-        aria-live="polite"
-        style={styles.fill}
-      >
-        {question.stem}
-      </AppText>
+      <Stack aria-live="polite" style={styles.fill}>
+        <Stem
+          text={question.stem}
+          variant={compact ? 'heading' : isLong ? 'question' : 'headline'}
+        />
+      </Stack>
       <Choices
         large={!compact}
         question={question}

@@ -1,11 +1,12 @@
 import { CHALLENGE_CODE, type Challenge } from '@certspar/core';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useChallengeSharing } from '../../hooks/battle/useChallenge';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
 import Row from '../Row';
+import Spinner from '../Spinner';
 import Stack from '../Stack';
 
 interface Props {
@@ -30,7 +31,7 @@ export default function OwnChallenge({ challenge, isWaiting }: Props) {
         </Card>
         {isWaiting && (
           <Row role="status" justify="center">
-            <ActivityIndicator aria-hidden color={theme.colors.accent} />
+            <Spinner inline />
             <AppText tone="soft">Waiting for your friend…</AppText>
           </Row>
         )}

@@ -42,7 +42,13 @@ export default function ProgressLane(props: Props) {
       aria-valuemax={BATTLE.questions}
       aria-valuenow={done}
     >
-      <AppText variant="smallStrong" tone={hue} numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="smallStrong"
+        tone={hue}
+        numberOfLines={1}
+        maxFontSizeMultiplier={theme.growth.pinned}
+        style={styles.words}
+      >
         {name}
       </AppText>
       <Row grow gap="xs">
@@ -72,7 +78,7 @@ export default function ProgressLane(props: Props) {
         align="right"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.status}
+        style={styles.words}
       >
         {status.label}
       </AppText>
@@ -81,8 +87,7 @@ export default function ProgressLane(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: 60 },
-  status: { width: 74 },
+  words: { width: 78 },
   segment: { flex: 1 },
   open: { borderWidth: 1.5, borderRadius: theme.radius.full },
 });

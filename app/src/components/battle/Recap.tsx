@@ -1,6 +1,7 @@
 import { otherSide, type BattleResult, type ScoredAnswer } from '@certspar/core';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useRoom } from '../../hooks/useRoom';
 import { roundVerdict } from '../../utils/battleWording';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -13,16 +14,14 @@ interface Props {
   onOpen(question: { questionId: string; choiceIndex?: number }): void;
 }
 
-const WIDTH_FOR_ONE_LINE = 360;
-
 const secondsOf = ({ ms }: ScoredAnswer) => (ms / 1_000).toFixed(1);
 
 const spoken = (answer: ScoredAnswer | null) =>
   roundVerdict(answer).label + (answer ? ` in ${secondsOf(answer)} seconds` : '');
 
 export default function Recap({ result: { rounds, players, side }, onOpen }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < WIDTH_FOR_ONE_LINE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useRoom().isNarrow;
   const [subject, column] = isStacked
     ? [styles.wholeLine, styles.share]
     : [styles.share, { width: 92 * fontScale }];
@@ -89,7 +88,7 @@ export default function Recap({ result: { rounds, players, side }, onOpen }: Pro
 
 const styles = StyleSheet.create({
   card: { paddingLeft: theme.space.lg, paddingRight: theme.space.md },
-  line: { minHeight: theme.size.touch, paddingVertical: theme.space.xs, alignContent: 'center' },
+  line: { minHeight: theme.size.touch, paddingVertical: theme.space.sm, alignContent: 'center' },
   ruled: {
     minHeight: theme.space.huge,
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useTicker } from '../../hooks/useTicker';
 import { useSocketConnected } from '../../hooks/useSocket';
+import { useTicker } from '../../hooks/useTicker';
 import type { Search } from '../../store/battle/useSearchStore';
 import { KIND_NAMES } from '../../utils/battleWording';
 import { minutesAndSeconds } from '../../utils/studyWording';
@@ -10,6 +10,8 @@ import AppText from '../AppText';
 import Button from '../Button';
 import BankWait from '../question/BankWait';
 import Ring from '../Ring';
+import Row from '../Row';
+import Spinner from '../Spinner';
 import Stack from '../Stack';
 
 interface Props {
@@ -46,16 +48,18 @@ export default function Searching({ search: { wanted, startedAt, bank }, onCance
               {minutesAndSeconds(Math.max(0, now - startedAt))}
             </AppText>
           </Ring>
-          <AppText variant="label" tone="accent" style={styles.kind}>
-            {KIND_NAMES[queueKind || 'friendly']}
-          </AppText>
+          <Row style={styles.kind}>
+            <Spinner inline />
+            <AppText variant="label" tone="accent">
+              {KIND_NAMES[queueKind || 'friendly']}
+            </AppText>
+          </Row>
           <AppText variant="headline" role="heading" align="center" aria-live="polite">
             {title}
           </AppText>
           <AppText tone="soft" align="center">
             {detail}
           </AppText>
-          <ActivityIndicator aria-label="Searching" color={theme.colors.accent} />
         </Stack>
       )}
       <Stack gap="sm">

@@ -1,15 +1,19 @@
 import type { Certification } from '@certspar/core';
+import type { ReactNode } from 'react';
 import { useCertificationSearch } from '../../hooks/catalog/useCertificationSearch';
-import AppText from '../AppText';
+import GroupLabel from '../GroupLabel';
 import PagedList from '../PagedList';
 import RowCard from '../RowCard';
 import SearchBox from '../SearchBox';
+import Stack from '../Stack';
 import StateMessage from '../StateMessage';
 
 interface Props {
   query: string;
   onChangeQuery(query: string): void;
   onChoose(certification: Certification): void;
+  /** Scrolls above the suggestions. */
+  children?: ReactNode;
 }
 
 /** The code and version tell two editions of one exam apart. */
@@ -18,8 +22,14 @@ function describe({ issuer, code, syllabusVersion }: Certification): string {
   return [issuer, !isCodeInVersion && code, syllabusVersion].filter(Boolean).join(' · ');
 }
 
-export default function CertificationSearch({ query, onChangeQuery, onChoose }: Props) {
+export default function CertificationSearch({ query, onChangeQuery, onChoose, children }: Props) {
   const results = useCertificationSearch(query);
+  const suggestionsHeader = (
+    <Stack gap="md">
+      {children}
+      {results.data && <GroupLabel>Suggested</GroupLabel>}
+    </Stack>
+  );
   return (
     <>
       <SearchBox
@@ -30,7 +40,7 @@ export default function CertificationSearch({ query, onChangeQuery, onChoose }: 
       />
       <PagedList
         source={results}
-        header={results.data && !query ? <AppText variant="label">Suggested</AppText> : undefined}
+        header={query ? undefined : suggestionsHeader}
         renderItem={(certification) => (
           <RowCard
             title={certification.name}

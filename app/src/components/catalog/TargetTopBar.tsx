@@ -7,6 +7,7 @@ import CertificationSheet from './CertificationSheet';
 
 interface Props {
   title: string;
+  compact?: boolean;
   trailing?: ReactNode;
 }
 

@@ -53,6 +53,7 @@ export default function PersonSheet({ person, item, isInDm, onClose }: Props) {
         hue="wrong"
         title="Block"
         detail="Hides their posts and messages. You can undo it in Profile."
+        trailing={false}
         onPress={block}
       />
     </RowGroup>

@@ -1,5 +1,6 @@
 import { extendStreak, type StudyOverview } from '@certspar/core';
 import { useNavigation } from '@react-navigation/native';
+import { useRoom } from '../../hooks/useRoom';
 import Button from '../Button';
 import RowCard from '../RowCard';
 
@@ -17,9 +18,10 @@ function describe(overview: StudyOverview): string {
 
 export default function DailyCard({ overview }: Props) {
   const navigation = useNavigation();
+  const { isNarrow } = useRoom();
   return (
     <RowCard
-      icon="sunny"
+      icon={isNarrow ? undefined : 'sunny'}
       hue="caution"
       title="Daily Question"
       detail={describe(overview)}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { theme, type Tone } from '../../constants/theme';
+import { useRoom } from '../../hooks/useRoom';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon, { type IconName } from '../Icon';
@@ -14,31 +15,54 @@ interface Props {
   onPress?(): void;
 }
 
+/** One of a row of tiles, or a line of its own on a narrow screen. */
 export default function NextStepCard({ icon, tone, value, unit = '', caption, onPress }: Props) {
+  const { isNarrow } = useRoom();
+  const mark = <Icon name={icon} tone={tone} />;
+  const chevron = onPress && <Icon name="chevron-forward" size={16} tone="faint" />;
   return (
-    <Card aria-label={`${value}${unit} ${caption}`} onPress={onPress} style={styles.card}>
-      <Row justify="space-between">
-        <Icon name={icon} tone={tone} />
-        {onPress && <Icon name="chevron-forward" size={16} tone="faint" />}
-      </Row>
+    <Card
+      aria-label={`${value}${unit} ${caption}`}
+      onPress={onPress}
+      style={isNarrow ? styles.line : styles.tile}
+    >
+      {isNarrow ? (
+        mark
+      ) : (
+        <Row justify="space-between">
+          {mark}
+          {chevron}
+        </Row>
+      )}
       <AppText
-        variant={value.length > 2 ? 'figure' : 'figureLarge'}
+        variant={isNarrow || value.length > 2 ? 'figure' : 'figureLarge'}
         numberOfLines={1}
         style={styles.value}
       >
         {value}
-        <AppText variant="button" style={styles.value}>
+        <AppText variant="button" maxFontSizeMultiplier={theme.growth.display} style={styles.value}>
           {unit}
         </AppText>
       </AppText>
-      <AppText variant="small" tone="soft" numberOfLines={3}>
+      <AppText variant="small" tone="soft" numberOfLines={3} grow={isNarrow}>
         {caption}
       </AppText>
+      {isNarrow && chevron}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 100, gap: theme.space.xs, padding: theme.space.md },
-  value: { lineHeight: theme.type.figureLarge.lineHeight },
+  tile: { flex: 1, gap: theme.space.xs, padding: theme.space.md },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: theme.space.sm,
+  },
+  value: {
+    minWidth: theme.space.huge,
+    flexShrink: 0,
+    lineHeight: theme.type.figureLarge.lineHeight,
+  },
 });

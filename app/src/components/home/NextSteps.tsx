@@ -2,7 +2,7 @@ import { accuracyOf, daysBetween, weakestSection, type StudyOverview } from '@ce
 import { useNavigation } from '@react-navigation/native';
 import { useLearner } from '../../hooks/useLearner';
 import { dueCount, percentOf } from '../../utils/studyWording';
-import AppText from '../AppText';
+import GroupLabel from '../GroupLabel';
 import Row from '../Row';
 import Stack from '../Stack';
 import NextStepCard from './NextStepCard';
@@ -25,9 +25,7 @@ export default function NextSteps({ overview }: Props) {
 
   return (
     <Stack gap="sm">
-      <AppText variant="label" role="heading">
-        What to do next
-      </AppText>
+      <GroupLabel>What to do next</GroupLabel>
       <Row gap="md" align="stretch" wrap>
         <NextStepCard
           icon="refresh"

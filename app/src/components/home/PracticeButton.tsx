@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useRoom } from '../../hooks/useRoom';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
@@ -13,9 +14,10 @@ interface Props {
 
 export default function PracticeButton({ detail, isLocked, onPress }: Props) {
   const tone = isLocked ? 'soft' : 'onHue';
+  const halo = useRoom().isNarrow ? undefined : styles.halo;
   return (
-    <View style={styles.halo}>
-      <View style={styles.halo}>
+    <View style={halo}>
+      <View style={halo}>
         <Tappable
           aria-label={`Practice, ${detail}`}
           onPress={() => onPress()}

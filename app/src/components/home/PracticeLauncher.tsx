@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import type { StudyProgress } from '../../hooks/practice/useStudyProgress';
 import { useLearner } from '../../hooks/useLearner';
+import { useRoom } from '../../hooks/useRoom';
 import { dayName } from '../../utils/dateWording';
 import { counted, grouped } from '../../utils/wording';
 import AppText from '../AppText';
@@ -28,6 +29,7 @@ function describeNextSet({ allowance, openSet }: StudyProgress): string {
 /** The round button, with the week's allowance and the way to Battle beside it. */
 export default function PracticeLauncher({ progress }: Props) {
   const navigation = useNavigation();
+  const { isCrowded } = useRoom();
   const limit = PLAN_ALLOWANCES[useLearner().plan].practiceQuestionsAWeek;
   const { questionsLeft: left, resetsOn } = progress.allowance;
   const isLimited = limit !== null && left !== null;
@@ -40,7 +42,7 @@ export default function PracticeLauncher({ progress }: Props) {
         isLocked={left === 0}
         onPress={() => navigation.navigate('Practice')}
       />
-      <Stack gap="sm" style={styles.side}>
+      <Stack gap="sm" style={isCrowded ? styles.below : styles.beside}>
         <Figure
           label="Weekly practice"
           value={grouped(left ?? progress.usage.practiceQuestions)}
@@ -63,7 +65,8 @@ export default function PracticeLauncher({ progress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  area: { paddingVertical: theme.space.lg },
-  side: { flexGrow: 1, flexBasis: 100 },
+  area: { paddingTop: theme.space.lg, paddingBottom: theme.space.sm },
+  beside: { flex: 1 },
+  below: { width: '100%' },
   reset: { marginBottom: theme.space.xs },
 });

@@ -26,7 +26,7 @@ export default function StreakCard({ overview }: Props) {
       aria-label={`${streak} day streak. ${week} ${freeze} ${freezeDetail}`}
       style={styles.card}
     >
-      <Row wrap justify="space-between">
+      <Row wrap gap="md" justify="space-between">
         <Row>
           <Icon name="flame" size={30} tone={streak > 0 ? 'caution' : 'faint'} />
           <Stack>
@@ -45,7 +45,7 @@ export default function StreakCard({ overview }: Props) {
                 <AppText
                   variant="tab"
                   tone={date === today ? 'text' : 'faint'}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={theme.growth.display}
                 >
                   {initial}
                 </AppText>
@@ -72,7 +72,7 @@ export default function StreakCard({ overview }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: theme.space.md },
-  week: { flexDirection: 'row', flexGrow: 1, flexBasis: 140, maxWidth: 200, gap: 2 },
+  week: { flexDirection: 'row', flexGrow: 1, flexBasis: 132, maxWidth: 200, gap: 2 },
   day: {
     width: '100%',
     maxWidth: 24,

@@ -26,11 +26,13 @@ export default function SectionOption({ section, isChosen, onChoose }: Props) {
         <RadioMark isChosen={isChosen} />
         <Stack grow>
           <AppText variant="heading">{name}</AppText>
-          <AppText variant="small" tone="soft">
-            {weight === null ? 'No published weight' : `${Math.round(weight)}% of the exam`}
-          </AppText>
+          <Row wrap justify="space-between">
+            <AppText variant="small" tone="soft">
+              {weight === null ? 'No published weight' : `${Math.round(weight)}% of the exam`}
+            </AppText>
+            {isWeakest && <Pill label="Weakest" hue="caution" />}
+          </Row>
         </Stack>
-        {isWeakest && <Pill label="Weakest" hue="caution" />}
       </Row>
       <Stack gap="sm">
         <Meter share={size === 0 ? 0 : seen / size} label="Coverage" />

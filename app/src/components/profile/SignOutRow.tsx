@@ -20,6 +20,7 @@ export default function SignOutRow() {
       <ListRow
         icon="log-out"
         title="Sign out"
+        trailing={false}
         onPress={waiting > 0 ? () => setAsking(true) : signOut}
       />
       {isAsking && (

@@ -1,8 +1,9 @@
 import type { BankStatus } from '@certspar/core';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
 import Ring from '../Ring';
+import Spinner from '../Spinner';
 import Stack from '../Stack';
 import StateMessage from '../StateMessage';
 
@@ -51,7 +52,7 @@ export default function BankWait({ status, onRetry }: Props) {
         AI writes each one from the syllabus, then solves it again without the answer. You start as
         soon as they are ready.
       </AppText>
-      <ActivityIndicator aria-hidden color={theme.colors.accent} />
+      <Spinner inline />
     </Stack>
   );
 }

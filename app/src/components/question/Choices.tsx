@@ -63,12 +63,16 @@ export default function Choices({ question, pickedIndex, correctIndex, onPick, l
               {mark ? (
                 <Icon name={mark.icon} size={18} tone="onHue" />
               ) : (
-                <AppText variant="smallStrong" tone="soft" maxFontSizeMultiplier={1.3}>
+                <AppText
+                  variant="smallStrong"
+                  tone="soft"
+                  maxFontSizeMultiplier={theme.growth.display}
+                >
                   {letter}
                 </AppText>
               )}
             </View>
-            <Row grow wrap gap="xs" justify="space-between">
+            <Row grow wrap justify="space-between" style={styles.words}>
               <AppText variant="heading" tone={isDimmed ? 'faint' : 'text'}>
                 {text}
               </AppText>
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.card,
   },
   large: { minHeight: theme.size.control + theme.space.xs },
+  words: { rowGap: 0 },
   dimmed: { borderColor: theme.colors.outline, backgroundColor: theme.colors.inset },
   badge: {
     width: 28,

@@ -27,7 +27,7 @@ export default function Explanation({ question, choiceIndex, children }: Props) 
           <AppText variant="label" tone="wrong" role="heading">
             Why not{' '}
             {countCharacters(choice) > QUOTED_LENGTH ? (
-              'your answer'
+              'that one'
             ) : (
               <AppText variant="label" tone="wrong" style={styles.asWritten}>
                 {choice}

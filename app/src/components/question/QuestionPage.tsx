@@ -1,11 +1,14 @@
 import type { Question } from '@certspar/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { theme } from '../../constants/theme';
 import { useAnswering } from '../../hooks/practice/useAnswering';
+import { useVerdictScroll } from '../../hooks/practice/useVerdictScroll';
+import { useMotion } from '../../hooks/useMotion';
 import type { Choice } from '../../store/practice/answers';
-import AppText from '../AppText';
 import Button from '../Button';
+import Footnote from '../Footnote';
 import Icon from '../Icon';
 import Row from '../Row';
 import Screen from '../Screen';
@@ -34,15 +37,13 @@ export default function QuestionPage(props: Props) {
   const { pick, isSaving } = useAnswering(question, props.onAnswer);
   const choiceIndex = isSaving ? null : props.choiceIndex;
   const isAnswered = choiceIndex !== null;
+  const { scrollRef, onExplanationLayout } = useVerdictScroll();
+  const reveal = useMotion('reveal');
 
   // The footer keeps its room, so that a double tap on Next cannot answer the next question.
   const footer = (
     <Row gap="md" justify="center" align={isAnswered ? 'stretch' : 'center'} style={styles.footer}>
-      {!isAnswered && (
-        <AppText variant="small" tone="faint">
-          Tap a choice to check it.
-        </AppText>
-      )}
+      {!isAnswered && <Footnote>Tap a choice to check it</Footnote>}
       {isAnswered && !isGuest && <AskAiButton questionId={question.id} choiceIndex={choiceIndex} />}
       {isAnswered && (
         <Button
@@ -56,7 +57,7 @@ export default function QuestionPage(props: Props) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <QuestionHeading question={question} />
       <Choices
         question={question}
@@ -65,16 +66,16 @@ export default function QuestionPage(props: Props) {
         onPick={pick}
       />
       {isAnswered && (
-        <Explanation question={question} choiceIndex={choiceIndex}>
-          {!isGuest && <VoteButtons questionId={question.id} />}
-        </Explanation>
+        <Animated.View style={reveal} onLayout={onExplanationLayout}>
+          <Explanation question={question} choiceIndex={choiceIndex}>
+            {!isGuest && <VoteButtons questionId={question.id} />}
+          </Explanation>
+        </Animated.View>
       )}
       {isAnswered && !isGuest && choiceIndex !== question.correctIndex && (
         <Row gap="xs" justify="center">
           <Icon name="time-outline" size={16} tone="faint" />
-          <AppText variant="small" tone="faint">
-            Back in your review tomorrow
-          </AppText>
+          <Footnote>Back in your review tomorrow</Footnote>
         </Row>
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import { accuracyOf } from '@certspar/core';
-import { useWindowDimensions } from 'react-native';
+import { useRoom } from '../../hooks/useRoom';
 import { minutesAndSeconds, percentOf } from '../../utils/studyWording';
 import { counted } from '../../utils/wording';
 import AppText from '../AppText';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export default function ScoreCard({ score, streak }: Props) {
-  const isNarrow = useWindowDimensions().width < 370;
+  const { isNarrow } = useRoom();
   return (
     <Card>
       <Row gap={isNarrow ? 'lg' : 'xl'}>

@@ -2,6 +2,7 @@ import type { RankEntry } from '@certspar/core';
 import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useRoom } from '../../hooks/useRoom';
 import { recordOf } from '../../utils/seasonWording';
 import { grouped } from '../../utils/wording';
 import AppText from '../AppText';
@@ -19,6 +20,7 @@ const AVATAR_SIZE = 28;
 function RankRow({ entry, isOwn, style }: Props) {
   const { rank, rating, wins, losses, displayName, userId } = entry;
   const name = isOwn ? `${displayName} (you)` : displayName;
+  const { isCrowded } = useRoom();
   const placeTone = rank === 1 ? 'caution' : 'soft';
   return (
     <TableLine
@@ -45,7 +47,9 @@ function RankRow({ entry, isOwn, style }: Props) {
       >
         {grouped(rank)}
       </AppText>
-      <Avatar person={entry} size={AVATAR_SIZE} hue={isOwn ? 'accent' : undefined} />
+      {!isCrowded && (
+        <Avatar person={entry} size={AVATAR_SIZE} hue={isOwn ? 'accent' : undefined} />
+      )}
       <AppText
         grow
         variant="bodyStrong"

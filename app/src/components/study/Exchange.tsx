@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
+import Spinner from '../Spinner';
 import Stack from '../Stack';
 import AnswerMarkdown from './AnswerMarkdown';
 
@@ -26,7 +27,7 @@ export default function Exchange({ text, answer, isWriting }: Props) {
           <AppText variant="label" tone="accent" role="heading" grow>
             AI answer
           </AppText>
-          {isWriting && <ActivityIndicator aria-label="Writing" color={theme.colors.accent} />}
+          {isWriting && <Spinner inline />}
         </Row>
         {answer !== '' && <AnswerMarkdown text={answer} />}
       </Card>
