@@ -2,6 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { button, expect, tab } from './fixtures';
 import { look } from './look';
 
+export async function latestCode(world) {
+  const mailbox = await world.api.get('/dev/mailbox');
+  return mailbox.body.match(/(\d{6}) is your Certspar code/)[1];
+}
+
 /** From the Sign up or Sign in screen, with the code that the mailbox page shows. */
 export async function enterByEmail(world, page, email = `${randomUUID().slice(0, 8)}@example.com`) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
@@ -9,8 +14,7 @@ export async function enterByEmail(world, page, email = `${randomUUID().slice(0,
   await button(page, 'Send code').click();
   const codeBox = page.getByRole('textbox', { name: 'Sign-in code' });
   await expect(codeBox).toBeVisible();
-  const mailbox = await world.api.get('/dev/mailbox');
-  await codeBox.fill(mailbox.body.match(/(\d{6}) is your Certspar code/)[1]);
+  await codeBox.fill(await latestCode(world));
   await look(page, 'sign-in-code');
   await button(page, 'Continue').click();
   return email;

@@ -18,7 +18,7 @@ export default function AppText({ variant = 'body', tone, align, grow, style, ..
       style={[
         theme.type[variant],
         { color, textAlign: align, flexShrink: 1 },
-        grow && { flex: 1 },
+        grow && { flexGrow: 1, flexBasis: 0 },
         style,
       ]}
       {...rest}
