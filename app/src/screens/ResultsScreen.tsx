@@ -1,4 +1,4 @@
-import { liveStreak, scoreSet, weakestSection } from '@certspar/core';
+import { liveStreak, scoreSet } from '@certspar/core';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
 import AdSlot from '../components/plans/AdSlot';
@@ -17,6 +17,7 @@ import { useStudyRecord } from '../hooks/practice/useStudyRecord';
 import { useLeave } from '../hooks/useLeave';
 import type { ScreenProps } from '../navigation/types';
 import { missedQuestions } from '../store/practice/heldSets';
+import { sectionToWorkOn } from '../utils/sectionToWorkOn';
 import { MODE_NAMES } from '../utils/studyWording';
 
 export default function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
@@ -46,7 +47,7 @@ export default function ResultsScreen({ navigation, route }: ScreenProps<'Result
 
   const score = scoreSet(set);
   const missedCount = missedQuestions(set).length;
-  const weakest = progress && weakestSection(progress.sections);
+  const weakest = progress && sectionToWorkOn(progress.sections);
   const retry = () => navigation.replace('Practice', { retryOf: set.id });
 
   return (
@@ -57,7 +58,7 @@ export default function ResultsScreen({ navigation, route }: ScreenProps<'Result
       <ScoreCard score={score} streak={progress && liveStreak(progress, progress.today)} />
       <SyncNotice />
       <SectionBars sections={score.sections} />
-      {weakest && weakest.correct < weakest.answered && (
+      {weakest && (
         <RowCard
           icon="sparkles"
           title={`Work on ${weakest.name} next`}

@@ -49,7 +49,7 @@ export default function OpenQuestion(props: Props) {
   return (
     <Stack gap={compact ? 'sm' : 'md'} style={[styles.fill, !compact && styles.apart]}>
       <Row wrap justify="space-between">
-        <AppText variant="label" tone="accent">
+        <AppText variant="label" tone="accent" maxFontSizeMultiplier={theme.growth.pinned}>
           Question {bout.questionIndex + 1} of {BATTLE.questions}
         </AppText>
         <Badge {...props} />

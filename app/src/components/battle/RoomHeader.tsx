@@ -1,10 +1,10 @@
 import { BATTLE, type BattleStart } from '@certspar/core';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useMsUntil } from '../../hooks/useTicker';
 import { useLeave } from '../../hooks/useLeave';
 import { useOnline } from '../../hooks/useOnline';
 import { useSocketConnected } from '../../hooks/useSocket';
+import { useMsUntil } from '../../hooks/useTicker';
 import { KIND_NAMES } from '../../utils/battleWording';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -34,10 +34,16 @@ export default function RoomHeader({ start, opponentForfeitsAt }: Props) {
     if (opponentForfeitsAt !== null) return <OpponentAway forfeitsAt={opponentForfeitsAt} />;
     return (
       <Stack style={styles.centred}>
-        <AppText variant="label" align="center">
+        <AppText variant="label" align="center" maxFontSizeMultiplier={theme.growth.pinned}>
           {KIND_NAMES[start.kind]}
         </AppText>
-        <AppText variant="heading" role="heading" align="center" numberOfLines={1}>
+        <AppText
+          variant="heading"
+          role="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={theme.growth.pinned}
+        >
           {start.certName}
         </AppText>
       </Stack>

@@ -35,7 +35,13 @@ export default function Scoreboard({ start: { players, side }, bout, compact }: 
           <Avatar person={players[player.side]} size={48} hue={player.hue} />
         </Stack>
       )}
-      <AppText variant="smallStrong" tone="soft" align="center" numberOfLines={1}>
+      <AppText
+        variant="smallStrong"
+        tone="soft"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={theme.growth.pinned}
+      >
         {player.name}
       </AppText>
       <AppText variant="figureLarge" tone={player.hue} align="center" maxFontSizeMultiplier={1.1}>

@@ -1,6 +1,7 @@
-import { accuracyOf, daysBetween, weakestSection, type StudyOverview } from '@certspar/core';
+import { accuracyOf, daysBetween, type StudyOverview } from '@certspar/core';
 import { useNavigation } from '@react-navigation/native';
 import { useLearner } from '../../hooks/useLearner';
+import { sectionToWorkOn } from '../../utils/sectionToWorkOn';
 import { dueCount, percentOf } from '../../utils/studyWording';
 import GroupLabel from '../GroupLabel';
 import Row from '../Row';
@@ -20,7 +21,7 @@ function countdown(days: number) {
 export default function NextSteps({ overview }: Props) {
   const navigation = useNavigation();
   const { examDate } = useLearner();
-  const weakest = weakestSection(overview.sections);
+  const weakest = sectionToWorkOn(overview.sections);
   const daysLeft = examDate === null ? null : daysBetween(overview.today, examDate);
 
   return (

@@ -3,9 +3,9 @@ import { appParts } from '../../config/parts';
 import { useCheckout } from '../../hooks/plans/useCheckout';
 import type { Plans } from '../../hooks/plans/usePlans';
 import { useOnline } from '../../hooks/useOnline';
-import AppText from '../AppText';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
+import Footnote from '../Footnote';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
 import { planPitch } from './planPitch';
@@ -35,14 +35,13 @@ export default function PlanActions({ plans, price }: Props) {
   return (
     <>
       <ErrorNotice error={error} />
-      <AppText variant="small" tone="soft" align="center">
-        {note}
-      </AppText>
+      <Footnote tone="soft">{note}</Footnote>
       {actions.map(({ label, order }, index) => (
         <Button
           key={label}
           label={label}
           kind={index === 0 ? 'primary' : 'quiet'}
+          compact={index > 0}
           busy={isBusy && index === 0}
           disabled={!isOnline || (isBusy && index > 0)}
           onPress={() => place(order)}

@@ -16,7 +16,11 @@ interface Props {
 }
 
 // A third of a small phone has no room for a name or a price to grow, and neither may break.
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: theme.growth.display,
+} as const;
 
 export default function PlanColumnHead({ plan, price, isChosen, onChoose }: Props) {
   const name = (
@@ -24,7 +28,7 @@ export default function PlanColumnHead({ plan, price, isChosen, onChoose }: Prop
       {PLAN_NAMES[plan]}
     </AppText>
   );
-  if (!price) return <Stack style={styles.cell}>{name}</Stack>;
+  if (!price) return <Stack style={[styles.cell, styles.fixed]}>{name}</Stack>;
 
   const perDay = `${formatMoney(pricePerDay(price))} a day`;
   return (
@@ -40,8 +44,8 @@ export default function PlanColumnHead({ plan, price, isChosen, onChoose }: Prop
       <AppText variant="question" {...ONE_LINE}>
         {formatMoney(price)}
       </AppText>
-      <AppText variant="small" tone="soft" align="center">{`a ${price.interval}`}</AppText>
-      <AppText variant="smallStrong" tone="soft" align="center">
+      <AppText variant="small" tone="soft" {...ONE_LINE}>{`a ${price.interval}`}</AppText>
+      <AppText variant="smallStrong" tone="soft" {...ONE_LINE}>
         {perDay}
       </AppText>
     </Tappable>
@@ -54,11 +58,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: theme.space.sm,
+    borderRadius: theme.radius.control,
   },
+  fixed: { backgroundColor: theme.colors.inset },
   choice: {
     borderWidth: 1,
     borderColor: theme.colors.outlineStrong,
-    borderRadius: theme.radius.control,
   },
   chosen: { borderColor: theme.colors.accent, backgroundColor: theme.washes.accent },
 });

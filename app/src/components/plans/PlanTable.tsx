@@ -68,6 +68,7 @@ export default function PlanTable({ prices, interval, chosen, onChoose }: Props)
                   variant="heading"
                   tone={plan === chosen ? 'accent' : 'text'}
                   align="center"
+                  maxFontSizeMultiplier={theme.growth.pinned}
                   grow
                 >
                   {read(PLAN_ALLOWANCES[plan])}
@@ -82,5 +83,5 @@ export default function PlanTable({ prices, interval, chosen, onChoose }: Props)
 }
 
 const styles = StyleSheet.create({
-  row: { padding: theme.space.sm },
+  row: { paddingHorizontal: theme.space.sm, paddingVertical: theme.space.md },
 });

@@ -24,7 +24,7 @@ export default function ResultActions({ missedCount, onRetry, onHome }: Props) {
 
   const badge = (
     <Stack align="center" justify="center" style={styles.badge}>
-      <AppText variant="smallStrong" tone="accent">
+      <AppText variant="smallStrong" tone="accent" maxFontSizeMultiplier={theme.growth.pinned}>
         {missedCount}
       </AppText>
     </Stack>

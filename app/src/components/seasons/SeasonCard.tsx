@@ -29,7 +29,7 @@ export default function SeasonCard() {
         <AppText variant="label">{SEASON_NAMES.current}</AppText>
         <Pill icon="time-outline" label={timeLeft ?? 'Weekly'} />
       </Row>
-      <Row wrap gap="xxl" align="flex-start">
+      <Row wrap gap="huge" align="flex-start">
         <StandingFigures rankings={rankings} season="current" />
       </Row>
       <Rule />

@@ -1,10 +1,5 @@
-import {
-  accuracyOf,
-  answersUntilDiagnosis,
-  DIAGNOSIS,
-  weakestSection,
-  type SectionScore,
-} from '@certspar/core';
+import { accuracyOf, answersUntilDiagnosis, DIAGNOSIS, type SectionScore } from '@certspar/core';
+import { sectionToWorkOn } from '../../utils/sectionToWorkOn';
 import { accuracyHue, percentOf } from '../../utils/studyWording';
 import { counted } from '../../utils/wording';
 import AppText from '../AppText';
@@ -17,18 +12,19 @@ interface Props {
 }
 
 export default function WeakestSectionCard({ sections }: Props) {
-  const weakest = weakestSection(sections);
+  const weakest = sectionToWorkOn(sections);
   const answered = sections.reduce((sum, section) => sum + section.answered, 0);
 
-  if (!weakest || accuracyOf(weakest) === 1) {
+  if (!weakest) {
+    const needed = answersUntilDiagnosis(sections);
     const rule = `A section is judged once it has ${DIAGNOSIS.leastPerSection} of your answers.`;
     return (
       <Card>
         <AppText variant="question" role="heading">
-          {weakest ? 'No weak section so far' : 'Too early to tell'}
+          {needed === 0 ? 'No weak section so far' : 'Too early to tell'}
         </AppText>
         <AppText tone="soft">
-          {weakest ? rule : `${rule} The nearest needs ${answersUntilDiagnosis(sections)} more.`}
+          {needed === 0 ? rule : `${rule} The nearest needs ${needed} more.`}
         </AppText>
       </Card>
     );
