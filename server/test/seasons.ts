@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rateBattle } from '../src/services/seasons/ratings';
+import { rateBattles } from '../src/services/seasons/ratings';
 import { CERT_ID } from './learners';
 
 /** A ranked battle that starts now and that the first player wins, unless `fields` say otherwise. */
@@ -15,9 +15,10 @@ export function rankedBattle(context, [first, second], fields = {}) {
 }
 
 /** Rates such a battle in a transaction of its own. */
-export function playRanked(context, players, fields = {}) {
+export async function playRanked(context, players, fields = {}) {
   const battle = rankedBattle(context, players, fields);
-  return context.db.transaction().execute((transaction) => rateBattle(transaction, battle));
+  const changes = await context.db.transaction().execute((db) => rateBattles(db, [battle]));
+  return changes.get(battle.battleId);
 }
 
 export async function rankingsOf(learner, season = 'current', certId = CERT_ID) {

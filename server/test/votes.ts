@@ -18,7 +18,7 @@ export function recordAnswers(
     return { userId, questionId: id, choiceIndex, correct: choiceIndex === correctIndex, ms: 900 };
   });
   const battle = { battleId: randomUUID(), endedAt: clock.now(), attempts };
-  return db.transaction().execute((transaction) => recordBattleAttempts(transaction, battle));
+  return db.transaction().execute((transaction) => recordBattleAttempts(transaction, [battle]));
 }
 
 /** Has this many new learners answer a question and vote on it. */

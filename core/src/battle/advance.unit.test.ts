@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { advanceBattle, nextDeadline } from './advance';
 import { pointsWith, totalsOf } from './scoring';
 import { openingState } from './state';
-import { progressFor, standingAnswer } from './views';
+import { attemptsOf, progressFor, standingAnswer } from './views';
 
 const [A, B] = [0, 1];
 const [RIGHT, WRONG] = [2, 3];
@@ -224,6 +224,17 @@ describe('an outage', () => {
     battle.outages.b = { from: 14_000, until: null };
     battle.play([1_000, 1_000]);
     expect(battle.state.disrupted).toBe(true);
+  });
+
+  it.each([
+    ['makes no miss of a question that it cost', { from: 14_000, until: null }, [true]],
+    ['that came later leaves a timeout a miss', { from: 17_000, until: null }, [false, true]],
+  ])('%s', (_, outage, marks) => {
+    const battle = newBattle();
+    battle.arrive(B, 16_000);
+    battle.outages.b = outage;
+    battle.play([1_000, 1_000]);
+    expect(attemptsOf(battle.state, B).map(({ correct }) => correct)).toEqual(marks);
   });
 
   it('of every server costs only the open question', () => {

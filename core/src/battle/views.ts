@@ -15,6 +15,19 @@ export function roundsPlayedBy({ closed }: BattleState, side: Side): number {
   return closed.filter(({ answers, cutShort }) => answers[side] ?? !cutShort).length;
 }
 
+/**
+ * What a player's questions add to their study record. A timeout is a miss, except in a battle where
+ * an outage may be to blame.
+ */
+export function attemptsOf(state: BattleState, side: Side) {
+  const played = state.closed.slice(0, roundsPlayedBy(state, side));
+  return played.flatMap(({ answers }, questionIndex) => {
+    if (!answers[side] && state.disrupted) return [];
+    const { choiceIndex, ms } = answers[side] ?? { choiceIndex: null, ms: BATTLE.questionMs };
+    return { questionIndex, choiceIndex, correct: choiceIndex === state.keys[questionIndex], ms };
+  });
+}
+
 /** Null unless that question has closed. */
 export function revealOf({ closed, keys }: BattleState, index: number): Reveal | null {
   const [round, correctIndex] = [closed[index], keys[index]];

@@ -10,7 +10,7 @@ import type { Context } from '@certspar/server/context';
 import type { Db } from '@certspar/server/db/connection';
 import { takeTurn } from '@certspar/server/db/queries/locks';
 import type { Learner } from '@certspar/server/db/tables/accounts';
-import { rateBattle } from '@certspar/server/services/seasons/ratings';
+import { rateBattles } from '@certspar/server/services/seasons/ratings';
 import { CERT_ID } from '@certspar/server/test/learners';
 import { TEST_LOGINS } from '../testLogins';
 
@@ -54,7 +54,9 @@ async function fillSeason(
   const gapMs = (Math.min(now.getTime(), Date.parse(season.endsAt)) - start) / battles.length;
   for (const [index, battle] of battles.entries()) {
     const startedAt = new Date(start + index * gapMs);
-    await rateBattle(transaction, { ...battle, battleId: crypto.randomUUID(), certId, startedAt });
+    await rateBattles(transaction, [
+      { ...battle, battleId: crypto.randomUUID(), certId, startedAt },
+    ]);
   }
 }
 

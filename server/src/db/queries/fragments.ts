@@ -14,3 +14,12 @@ export const asInstant = (column: RawBuilder<unknown>) =>
 /** Zero while the certification has no questions. */
 export const bankVersionOf = (certId: string) =>
   sql<number>`coalesce((select version from banks where cert_id = ${certId}), 0)`;
+
+/**
+ * A list as a table named `given`, in one parameter. `columns` defines the fields to take, and
+ * `ordinality` keeps the order. The planner expects 100 rows however few there are, so other tables
+ * are best reached from it by lateral look-ups, which it cannot turn into scans.
+ */
+export const givenRows = (rows: readonly object[], columns: string) =>
+  sql`rows from (json_to_recordset(${JSON.stringify(rows)}) as (${sql.raw(columns)}))
+      with ordinality given`;

@@ -1,9 +1,9 @@
-import pLimit from 'p-limit';
 import { logFailure, repeatUntilClosing } from '../../common/upkeep';
 import type { Context } from '../../context';
 import { Hall } from './hall';
 import { Heartbeat } from './heartbeat';
 import { Hints } from './hints';
+import { openLedger } from './ledger';
 import { Matchmaker } from './matchmaker';
 import { QuestionShelf } from './questionShelf';
 import { Receipts } from './receipts';
@@ -29,13 +29,13 @@ export async function openArena(context: Context): Promise<Arena> {
   const hints = new Hints(bus, heartbeat.host);
   const receipts = new Receipts();
   const shelf = new QuestionShelf(context);
-  const limitSettlements = pLimit(Math.ceil(context.settings.DATABASE_POOL_SIZE / 2));
-  const venue = { ...context, heartbeat, hints, receipts, shelf, limitSettlements };
+  const ledger = openLedger(context);
+  const venue = { ...context, heartbeat, hints, ledger, receipts, shelf };
 
-  const hall: Hall = new Hall(venue, (ticket) => waitingRoom.callUp(ticket));
+  const hall: Hall = new Hall(venue, (userId, ticket) => waitingRoom.callUp(userId, ticket));
   const matchmaker = new Matchmaker(venue, hall);
   const waitingRoom = new WaitingRoom(venue, {
-    lookSoon: (queue) => matchmaker.lookSoon(queue),
+    lookSoon: (certId) => matchmaker.lookSoon(certId),
     enterBattle: (battleId) => hall.find(battleId),
   });
   await heartbeat.whenInformed();
@@ -52,6 +52,7 @@ export async function openArena(context: Context): Promise<Arena> {
   async function close() {
     hall.close();
     await Promise.all([...chores, heartbeat.stop(), logFailure(venue, receipts.save(db))]);
+    await ledger.close();
   }
   return { venue, hall, waitingRoom, close };
 }

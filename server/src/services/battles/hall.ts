@@ -1,11 +1,7 @@
 import { forBoth, type Question } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
-import {
-  findBattle,
-  findBattlesDueBefore,
-  findNewerStates,
-  type BattleRecord,
-} from '../../db/queries/battles/battles';
+import type { BattleRecord } from '../../db/queries/battles/battles';
+import { findBattlesDueBefore, findNewerStates } from '../../db/queries/battles/liveBattles';
 import { found } from '../../errors';
 import { OUTAGE_KNOWN_MS } from './heartbeat';
 import { LiveBattle } from './liveBattle';
@@ -24,17 +20,18 @@ export class Hall {
   constructor(
     private readonly venue: Venue,
     /** Hands over the connection that was waiting here on a ticket. */
-    private readonly callUp: (ticket: number) => Player | undefined,
+    private readonly callUp: (userId: string, ticket: number) => Player | undefined,
   ) {}
 
   /** Takes on a battle, and seats whoever was waiting for it here. */
   admit(record: BattleRecord, questions: Question[]): LiveBattle {
-    const { battleId } = record.card;
+    const { battleId, playerIds } = record.card;
     const known = this.battles.get(battleId);
     if (known) return known;
     const occupants = forBoth((side) => {
       const { host, ticket } = record.state.seats[side];
-      const player = host === this.venue.heartbeat.host ? this.callUp(ticket) : undefined;
+      const userId = host === this.venue.heartbeat.host && playerIds[side];
+      const player = userId ? this.callUp(userId, ticket) : undefined;
       if (player) this.battleIds.set(player, battleId);
       return player && new Occupant(player, ticket, side);
     });
@@ -68,12 +65,11 @@ export class Hall {
   async catchUp(battleIds: string[]): Promise<void> {
     const versions = battleIds.flatMap((id) => {
       const known = this.battles.get(id);
-      if (!known)
-        void logFailure(
-          this.venue,
-          this.find(id).then(() => this.catchUp([id])),
-        );
-      return known ? { id, version: known.record.state.version } : [];
+      if (known) return { id, version: known.record.state.version };
+      // A load that is already under way may have read the battle before this change.
+      const arriving = this.loading.get(id)?.then(() => this.catchUp([id])) ?? this.find(id);
+      void logFailure(this.venue, arriving);
+      return [];
     });
     if (versions.length === 0) return;
     for (const { id, state } of await findNewerStates(this.venue.db, versions)) {
@@ -108,7 +104,7 @@ export class Hall {
   }
 
   private async load(battleId: string): Promise<LiveBattle> {
-    const record = found(await findBattle(this.venue.db, battleId), 'battle');
+    const record = found(await this.venue.ledger.read(battleId), 'battle');
     return this.admit(record, await this.venue.shelf.read(record.questionIds));
   }
 }

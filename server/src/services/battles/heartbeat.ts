@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Outage, OutageLookup } from '@certspar/core';
+import { LRUCache } from 'lru-cache';
 import { logFailure } from '../../common/upkeep';
 import { databaseAccessOf, type Context } from '../../context';
 import { connectDatabase, type Db } from '../../db/connection';
@@ -22,10 +23,10 @@ export class Heartbeat {
   // A connection of its own: behind a busy pool, a healthy instance would look dead.
   private readonly db: Db;
   private readonly timer: NodeJS.Timeout;
+  private readonly lastTickets = new LRUCache<string, number>({ max: 1_000 });
   private outages = new Map<string, Outage | undefined>();
   private clockOffset = performance.timeOrigin;
   private informedAt = -Infinity;
-  private lastTicket = 0;
   private beating?: Promise<void>;
 
   constructor(private readonly context: Context) {
@@ -38,9 +39,14 @@ export class Heartbeat {
     return Math.round(performance.now() + this.clockOffset);
   }
 
-  /** Numbers a claim on a seat: the time, but never the same twice. */
-  nextTicket(): number {
-    return (this.lastTicket = Math.max(this.lastTicket + 1, this.now()));
+  /**
+   * Numbers a claim on a seat: the time, but never the same twice for one account. Counted over all
+   * accounts, a crowd would push it ahead of the clock.
+   */
+  nextTicket(userId: string): number {
+    const ticket = Math.max((this.lastTickets.get(userId) ?? 0) + 1, this.now());
+    this.lastTickets.set(userId, ticket);
+    return ticket;
   }
 
   readonly outageOf: OutageLookup = (host) => this.outages.get(host);

@@ -1,6 +1,6 @@
 import type { Bus, Channel } from '../../db/bus';
 
-const GATHER_MS = 10;
+const GATHER_MS = 40;
 // A hint holds under 8,000 bytes.
 const MOST_IDS = 150;
 

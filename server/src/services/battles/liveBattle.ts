@@ -11,12 +11,11 @@ import {
   type Side,
 } from '@certspar/core';
 import { logFailure } from '../../common/upkeep';
-import { findBattle, updateLiveBattle, type BattleRecord } from '../../db/queries/battles/battles';
+import type { BattleRecord } from '../../db/queries/battles/battles';
 import { found } from '../../errors';
 import { Occupant } from './occupant';
-import { persistently } from './persistence';
+import { persistently, waitForOtherWriter } from './persistence';
 import type { Player } from './player';
-import { settleBattle } from './settlement';
 import { Turns } from './turns';
 import type { Venue } from './venue';
 
@@ -114,21 +113,23 @@ export class LiveBattle {
         if (state === before && (isFresh || state.outcome)) return state;
         const saved = state !== before && (await this.write({ ...this.record, state }));
         this.adopt(saved || (await this.read()));
-        if (!saved) continue;
-        hints.tell([...before.seats, ...state.seats], card.battleId);
-        return state;
+        if (saved) {
+          hints.tell([...before.seats, ...state.seats], card.battleId);
+          return state;
+        }
+        if (state !== before && this.record.state === before) await waitForOtherWriter();
       }
     });
   }
 
   private async write(record: BattleRecord): Promise<BattleRecord | null> {
-    const { card, state } = record;
-    if (state.outcome) return this.venue.limitSettlements(settleBattle, this.venue, record);
-    return (await updateLiveBattle(this.venue.db, card.battleId, state)) ? record : null;
+    const { ledger } = this.venue;
+    if (record.state.outcome) return ledger.settle(record);
+    return (await ledger.saveMove(record)) ? record : null;
   }
 
   private async read(): Promise<BattleRecord> {
-    return found(await findBattle(this.venue.db, this.record.card.battleId), 'battle');
+    return found(await this.venue.ledger.read(this.record.card.battleId), 'battle');
   }
 
   private adopt(record: BattleRecord): void {

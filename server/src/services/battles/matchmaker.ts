@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { BATTLE, forBoth, openingState, pairContenders, type Pair } from '@certspar/core';
-import { logFailure } from '../../common/upkeep';
-import { insertBattle, type BattleRecord } from '../../db/queries/battles/battles';
+import { logFailure, pause } from '../../common/upkeep';
+import type { BattleRecord } from '../../db/queries/battles/battles';
 import {
-  listWaitingSeats,
-  type Queue,
+  listQueues,
+  type WaitingQueue,
   type WaitingSeat,
 } from '../../db/queries/battles/battleSeats';
 import { bankIndex, type BankEntry } from '../bankIndex';
 import type { Hall } from './hall';
 import type { Venue } from './venue';
 
-const GATHER_MS = 50;
+const GATHER_MS = 100;
 const MOST_SEATS_PER_LOOK = 400;
 
 /**
@@ -20,75 +19,66 @@ const MOST_SEATS_PER_LOOK = 400;
  * once at least one sees the other, and a battle starts only if it can still take both seats.
  */
 export class Matchmaker {
-  /** The queues being looked at, each with whether it needs another look after this one. */
-  private readonly wanted = new Map<string, boolean>();
+  /** The certifications whose queues need another look. */
+  private readonly wanted = new Set<string>();
+  private isLooking = false;
 
   constructor(
     private readonly venue: Venue,
     private readonly hall: Hall,
   ) {}
 
-  lookSoon(queue: Queue): void {
-    const key = `${queue.kind} ${queue.certId}`;
-    const isLooking = this.wanted.has(key);
-    this.wanted.set(key, true);
-    if (!isLooking) void this.keepLooking(key, queue);
+  lookSoon(certId: string): void {
+    this.wanted.add(certId);
+    if (!this.isLooking) void this.keepLooking();
   }
 
-  private async keepLooking(key: string, queue: Queue): Promise<void> {
-    while (this.wanted.get(key)) {
-      await sleep(GATHER_MS);
-      this.wanted.set(key, false);
-      await logFailure(this.venue, this.look(queue));
+  private async keepLooking(): Promise<void> {
+    this.isLooking = true;
+    while (this.wanted.size > 0 && (await pause(GATHER_MS, this.venue.closing))) {
+      const certIds = [...this.wanted];
+      this.wanted.clear();
+      await logFailure(this.venue, this.look(certIds));
     }
-    this.wanted.delete(key);
+    this.isLooking = false;
   }
 
-  private async look(queue: Queue): Promise<void> {
+  private async look(certIds: string[]): Promise<void> {
     const { db, heartbeat } = this.venue;
     await heartbeat.whenInformed();
-    const seats = await listWaitingSeats(db, queue, heartbeat.downHosts(), MOST_SEATS_PER_LOOK);
-    const pairs = pairContenders(queue.kind, seats, heartbeat.now());
+    const queues = await listQueues(db, certIds, heartbeat.downHosts(), MOST_SEATS_PER_LOOK);
+    await Promise.all(queues.map((queue) => logFailure(this.venue, this.pairUp(queue))));
+  }
+
+  private async pairUp(queue: WaitingQueue): Promise<void> {
+    const { certId, kind, seats, bankVersion } = queue;
+    const pairs = pairContenders(kind, seats, this.venue.heartbeat.now());
     if (pairs.length === 0) return;
-    const bank = await bankIndex(this.venue, queue.certId, { version: seats[0]?.bankVersion });
+    const bank = await bankIndex(this.venue, certId, { version: bankVersion });
     if (bank.length < BATTLE.questions) return;
-    // One at a time, so that a rush of joiners never queues ahead of answers for a connection.
-    for (const pair of pairs) {
-      if (!(await this.start(queue, pair, bank))) return this.lookSoon(queue);
-    }
-    if (seats.length === MOST_SEATS_PER_LOOK) this.lookSoon(queue);
+    await Promise.all(pairs.map((pair) => logFailure(this.venue, this.start(queue, pair, bank))));
+    if (seats.length === MOST_SEATS_PER_LOOK) this.lookSoon(certId);
   }
 
   private async start(
-    { certId, kind }: Queue,
+    { certId, certName, kind }: WaitingQueue,
     pair: Pair<WaitingSeat>,
     bank: readonly BankEntry[],
-  ) {
-    const { db, clock, heartbeat, hints, shelf } = this.venue;
+  ): Promise<void> {
+    const { clock, heartbeat, hints, ledger, shelf } = this.venue;
     const playerIds = forBoth((side) => pair[side].userId);
-    const players = forBoth((side) => {
-      const { displayName, avatarUrl } = pair[side];
-      return { displayName, avatarUrl };
-    });
+    const players = forBoth((side) => pair[side].player);
     const questions = await shelf.draw(certId, bank, playerIds);
     const keys = questions.map(({ correctIndex }) => correctIndex);
     const record: BattleRecord = {
-      card: {
-        battleId: randomUUID(),
-        certId,
-        certName: pair[0].certName,
-        kind,
-        playerIds,
-        players,
-      },
+      card: { battleId: randomUUID(), certId, certName, kind, playerIds, players },
       questionIds: questions.map(({ id }) => id),
       startedAt: clock.now(),
       state: openingState(keys, pair, heartbeat.now()),
       ratings: null,
     };
-    if (!(await insertBattle(db, record))) return false;
+    if (!(await ledger.start(record))) return this.lookSoon(certId);
     hints.tell(pair, record.card.battleId);
     this.hall.admit(record, questions);
-    return true;
   }
 }

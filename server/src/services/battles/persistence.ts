@@ -4,6 +4,7 @@ import { isDatabaseOutage } from '../../db/outage';
 
 const PATIENCE_MS = 5_000;
 const PAUSE_MS = 100;
+const OTHER_WRITER_MS = 25;
 
 /** Repeats work that is safe to repeat through a short loss of the database. */
 export async function persistently<Result>(
@@ -20,3 +21,6 @@ export async function persistently<Result>(
     }
   }
 }
+
+/** For a write that found its battle locked, by a transaction that may yet commit or fail. */
+export const waitForOtherWriter = () => sleep(OTHER_WRITER_MS);

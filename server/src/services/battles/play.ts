@@ -1,5 +1,4 @@
 import { standingAnswer, type AnswerReceipt, type BattleAnswer } from '@certspar/core';
-import { findPlayerNews } from '../../db/queries/battles/battleSeats';
 import { Refusal } from '../../errors';
 import type { Arena } from './arena';
 import { sendInvitations } from './invitations';
@@ -12,9 +11,9 @@ import { requireSide } from './results';
  * that battle's id, if there is one.
  */
 export async function resumeBattle({ venue, hall }: Arena, player: Player): Promise<string | null> {
-  const ticket = venue.heartbeat.nextTicket();
+  const ticket = venue.heartbeat.nextTicket(player.userId);
   const battle = await persistently(venue, async () => {
-    const { battleId, isInvited } = (await findPlayerNews(venue.db, player.userId)) ?? {};
+    const { battleId, isInvited } = await venue.ledger.readNews(player.userId);
     if (isInvited) await sendInvitations(venue, [player]);
     return battleId && !venue.receipts.has(player.userId, battleId) ? hall.find(battleId) : null;
   });

@@ -1,15 +1,14 @@
-import { otherSide, START_RATING, type QueueJoin, type QueueStatus } from '@certspar/core';
+import { otherSide, type QueueJoin, type QueueStatus } from '@certspar/core';
 import { findBattle } from '../../db/queries/battles/battles';
+import type { Wish } from '../../db/queries/battles/battleSeats';
 import { isBlockedEitherWay } from '../../db/queries/battles/challenges';
 import { found, Refusal } from '../../errors';
-import { currentRating } from '../seasons/ratings';
 import type { Arena } from './arena';
 import { readChallenge } from './challenges';
 import { invitationsFor } from './invitations';
 import { resumeBattle } from './play';
 import type { Player } from './player';
 import { requireSide } from './results';
-import type { Wish } from './waitingRoom';
 
 const rivalGone = () => new Refusal(409, 'rival_gone', 'That player is no longer available.');
 
@@ -22,14 +21,10 @@ async function wait(arena: Arena, player: Player, wish: Wish): Promise<QueueStat
 }
 
 const waitForFriend = (arena: Arena, player: Player, certId: string, rivalId: string | null) =>
-  wait(arena, player, { certId, kind: 'friendly', rating: START_RATING, rivalId });
+  wait(arena, player, { certId, kind: 'friendly', rivalId });
 
-export async function joinQueue(arena: Arena, player: Player, { certId, ranked }: QueueJoin) {
-  const { db, clock } = arena.venue;
-  const rating = ranked
-    ? await currentRating(db, { certId, userId: player.userId, now: clock.now() })
-    : START_RATING;
-  return wait(arena, player, { certId, kind: ranked ? 'ranked' : 'quick', rating, rivalId: null });
+export function joinQueue(arena: Arena, player: Player, { certId, ranked }: QueueJoin) {
+  return wait(arena, player, { certId, kind: ranked ? 'ranked' : 'quick', rivalId: null });
 }
 
 /** Its creator waits for anyone who has the code, and they for the creator. */

@@ -1,72 +1,74 @@
 import {
-  BATTLE,
+  attemptsOf,
   DELETED_USER_NAME,
   forBoth,
   isAbandoned,
-  revealOf,
-  roundsPlayedBy,
   SIDES,
+  type BattleStart,
 } from '@certspar/core';
 import type { DataContext } from '../../context';
-import type { Db } from '../../db/connection';
-import { endLiveBattle, type BattleRecord } from '../../db/queries/battles/battles';
-import { recordBattleAttempts, type BattleAttempt } from '../practice/battleAttempts';
-import { rateBattle } from '../seasons/ratings';
+import { saveResults, type BattleRecord } from '../../db/queries/battles/battles';
+import { deleteLiveBattles } from '../../db/queries/battles/liveBattles';
+import { recordBattleAttempts, type PlayedBattle } from '../practice/battleAttempts';
+import { rateBattles, type RankedBattle } from '../seasons/ratings';
 
-const TIMEOUT = { choiceIndex: null, correct: false, ms: BATTLE.questionMs };
 const DELETED_PLAYER = { displayName: DELETED_USER_NAME, avatarUrl: null };
 
-/** Rolls a settlement back when another write got to the battle first. */
-class Overtaken extends Error {}
-
-function attemptsIn({ card, questionIds, state }: BattleRecord): BattleAttempt[] {
-  return questionIds.flatMap((questionId, index) => {
-    const reveal = revealOf(state, index);
-    return SIDES.flatMap((side) => {
-      const userId = card.playerIds[side];
-      if (!reveal || !userId || index >= roundsPlayedBy(state, side)) return [];
-      const { choiceIndex, correct, ms } = reveal.answers[side] ?? TIMEOUT;
-      return { userId, questionId, choiceIndex, correct, ms };
+function asPlayed({ card, questionIds, state }: BattleRecord, endedAt: Date): PlayedBattle {
+  const attempts = SIDES.flatMap((side) => {
+    const userId = card.playerIds[side];
+    return attemptsOf(state, side).flatMap(({ questionIndex, ...attempt }) => {
+      const questionId = questionIds[questionIndex];
+      return userId && questionId ? { userId, questionId, ...attempt } : [];
     });
   });
+  return { battleId: card.battleId, endedAt, attempts };
 }
 
-async function rate(transaction: Db, { card, state, startedAt }: BattleRecord) {
+function asRanked({ card, state, startedAt }: BattleRecord): RankedBattle | null {
   const { battleId, certId, kind, playerIds } = card;
   const [first, second] = playerIds;
   const { outcome, disrupted } = state;
   if (kind !== 'ranked' || disrupted || !outcome || isAbandoned(outcome)) return null;
   if (!first || !second) return null;
   const winnerId = outcome.winner === null ? null : playerIds[outcome.winner];
-  const battle = { battleId, certId, startedAt, winnerId };
-  const changes = await rateBattle(transaction, { ...battle, playerIds: [first, second] });
-  return (
-    changes && forBoth((side) => ({ before: changes[side].before, after: changes[side].after }))
-  );
+  return { battleId, certId, startedAt, winnerId, playerIds: [first, second] };
+}
+
+function withPlayers(record: BattleRecord, playerIds: BattleStart['playerIds']): BattleRecord {
+  const { card } = record;
+  const players = forBoth((side) => (playerIds[side] ? card.players[side] : DELETED_PLAYER));
+  return { ...record, card: { ...card, playerIds, players } };
 }
 
 /**
- * Writes an ended battle's attempts, ratings and result in one transaction. Like any other write it
- * holds only over the version that it was made from, so it happens once; otherwise it returns null.
+ * Writes ended battles' attempts, ratings and results in one transaction. Like any other write, each
+ * holds only over the version that it was made from, so it happens once; otherwise it gives null.
  */
-export async function settleBattle(
+export function settleBattles(
   { db, clock }: DataContext,
-  ended: BattleRecord,
-): Promise<BattleRecord | null> {
-  const { card } = ended;
+  ended: BattleRecord[],
+): Promise<(BattleRecord | null)[]> {
   const endedAt = clock.now();
-  const played = { battleId: card.battleId, endedAt, attempts: attemptsIn(ended) };
-  try {
-    return await db.transaction().execute(async (transaction) => {
-      await recordBattleAttempts(transaction, played);
-      const rated = { ...ended, ratings: await rate(transaction, ended) };
-      const playerIds = await endLiveBattle(transaction, rated, endedAt);
-      if (!playerIds) throw new Overtaken();
-      const players = forBoth((side) => (playerIds[side] ? card.players[side] : DELETED_PLAYER));
-      return { ...rated, card: { ...card, playerIds, players } };
+  return db.transaction().execute(async (transaction) => {
+    const isOurs = await deleteLiveBattles(transaction, ended);
+    const ours = (records: BattleRecord[]) => records.filter((_, index) => isOurs[index]);
+
+    const played = ours(ended).map((record) => asPlayed(record, endedAt));
+    await recordBattleAttempts(transaction, played);
+    const ranked = ours(ended).flatMap((record) => asRanked(record) ?? []);
+    const changes = await rateBattles(transaction, ranked);
+    const rated = ended.map((record) => {
+      const pair = changes.get(record.card.battleId);
+      if (!pair) return record;
+      const ratings = forBoth((side) => ({ before: pair[side].before, after: pair[side].after }));
+      return { ...record, ratings };
     });
-  } catch (error) {
-    if (error instanceof Overtaken) return null;
-    throw error;
-  }
+
+    const remaining = await saveResults(transaction, ours(rated), endedAt);
+    return rated.map((record, index) => {
+      const playerIds = isOurs[index] && remaining.get(record.card.battleId);
+      return playerIds ? withPlayers(record, playerIds) : null;
+    });
+  });
 }

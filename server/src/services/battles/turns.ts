@@ -1,4 +1,7 @@
-/** Runs work one piece at a time, in the order given. */
+/**
+ * Runs work one piece at a time, in the order given. Every socket and battle has one, so it is kept
+ * far smaller than a limiter from p-limit.
+ */
 export class Turns {
   private last: Promise<unknown> = Promise.resolve();
   private pending = 0;

@@ -1,7 +1,7 @@
-import type { LimitFunction } from 'p-limit';
 import type { Context } from '../../context';
 import type { Heartbeat } from './heartbeat';
 import type { Hints } from './hints';
+import type { Ledger } from './ledger';
 import type { QuestionShelf } from './questionShelf';
 import type { Receipts } from './receipts';
 
@@ -9,8 +9,7 @@ import type { Receipts } from './receipts';
 export interface Venue extends Context {
   heartbeat: Heartbeat;
   hints: Hints;
+  ledger: Ledger;
   receipts: Receipts;
   shelf: QuestionShelf;
-  /** Holds settlements to half the pool, so that a wave of them leaves connections for answers. */
-  limitSettlements: LimitFunction;
 }

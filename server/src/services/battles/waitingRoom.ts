@@ -1,11 +1,12 @@
-import { BATTLE, type BankStatus, type QueueClosed, type QueueStatus } from '@certspar/core';
-import { logFailure } from '../../common/upkeep';
 import {
-  deleteWaitingSeat,
-  findSeats,
-  upsertWaitingSeat,
-  type Queue,
-} from '../../db/queries/battles/battleSeats';
+  BATTLE,
+  seasonAt,
+  type BankStatus,
+  type QueueClosed,
+  type QueueStatus,
+} from '@certspar/core';
+import { logFailure } from '../../common/upkeep';
+import { deleteWaitingSeat, findSeats, type Wish } from '../../db/queries/battles/battleSeats';
 import { notFound, Refusal } from '../../errors';
 import { retiredCertification } from '../catalog/lookup';
 import { checkBattleBank, fillBattleBank } from './bank';
@@ -13,11 +14,6 @@ import { INVITATIONS_CHANGED } from './invitations';
 import { persistently } from './persistence';
 import type { Player } from './player';
 import type { Venue } from './venue';
-
-export interface Wish extends Queue {
-  rating: number;
-  rivalId: string | null;
-}
 
 interface Waiter extends Wish {
   player: Player;
@@ -29,7 +25,7 @@ interface Waiter extends Wish {
 }
 
 interface Doors {
-  lookSoon(queue: Queue): void;
+  lookSoon(certId: string): void;
   enterBattle(battleId: string): Promise<unknown>;
 }
 
@@ -39,9 +35,11 @@ const REPLACED: QueueClosed = {
   message: 'Another of your devices took over this search.',
 };
 
+const keyOf = (userId: string, ticket: number) => `${userId} ${ticket}`;
+
 /** The connections on this instance that wait for an opponent. */
 export class WaitingRoom {
-  private readonly waiters = new Map<number, Waiter>();
+  private readonly waiters = new Map<string, Waiter>();
 
   constructor(
     private readonly venue: Venue,
@@ -50,15 +48,15 @@ export class WaitingRoom {
 
   /** Replaces whatever the account was waiting for. Returns null if it is in a live battle. */
   async join(player: Player, wish: Wish): Promise<QueueStatus | null> {
-    const ticket = this.venue.heartbeat.nextTicket();
+    const ticket = this.venue.heartbeat.nextTicket(player.userId);
     const waiter: Waiter = { ...wish, player, ticket, stage: 'joining', bank: null };
     const earlier = this.waitersOn(player);
     // Listed before the write, since another instance may pair the seat before the reply is here.
-    this.waiters.set(ticket, waiter);
+    this.waiters.set(keyOf(player.userId, ticket), waiter);
     try {
       const { isSeated, questionCount } = await this.takeSeat(waiter, wish);
       if (!isSeated) {
-        this.waiters.delete(ticket);
+        this.waiters.delete(keyOf(player.userId, ticket));
         return null;
       }
       for (const replaced of earlier) this.remove(replaced);
@@ -71,7 +69,7 @@ export class WaitingRoom {
     }
     waiter.stage = 'waiting';
     this.tellRival(waiter);
-    this.doors.lookSoon(wish);
+    this.doors.lookSoon(wish.certId);
     if (waiter.bank) player.send('queue:status', { bank: waiter.bank });
     return { bank: waiter.bank };
   }
@@ -82,8 +80,8 @@ export class WaitingRoom {
   }
 
   /** Hands over the connection that waited on a ticket, now that its battle has begun. */
-  callUp(ticket: number): Player | undefined {
-    const waiter = this.waiters.get(ticket);
+  callUp(userId: string, ticket: number): Player | undefined {
+    const waiter = this.waiters.get(keyOf(userId, ticket));
     if (waiter) this.remove(waiter);
     return waiter?.player;
   }
@@ -101,23 +99,25 @@ export class WaitingRoom {
       const seat = seats.get(waiter.player.userId);
       const isHere = seat?.host === this.venue.heartbeat.host;
       if (!isHere || seat.ticket !== waiter.ticket) {
-        const isRejoining = isHere && this.waiters.get(seat.ticket)?.player === waiter.player;
+        const isRejoining =
+          isHere && this.waiters.get(keyOf(seat.userId, seat.ticket))?.player === waiter.player;
         if (!isRejoining) this.remove(waiter, waiter.rivalId && !seat ? DECLINED : REPLACED);
       } else if (seat.battleId) {
         await this.doors.enterBattle(seat.battleId);
         this.remove(waiter, REPLACED);
       } else if (waiter.stage === 'leaving') await this.withdraw(waiter);
       else if (waiter.bank) await this.followBank(waiter);
-      else if (seat.hasCompany) this.doors.lookSoon(waiter);
+      else if (seat.hasCompany) this.doors.lookSoon(waiter.certId);
     };
     await Promise.all(waiters.map((waiter) => logFailure(this.venue, check(waiter))));
   }
 
   private async takeSeat({ player, ticket }: Waiter, wish: Wish) {
-    const { db, heartbeat } = this.venue;
-    const seat = { ...wish, userId: player.userId, host: heartbeat.host, ticket, joinedAt: ticket };
-    const outcome = await persistently(this.venue, () => upsertWaitingSeat(db, seat));
-    if (!outcome) throw notFound('certification');
+    const { clock, heartbeat, ledger } = this.venue;
+    const { isoWeek } = seasonAt(clock.now());
+    const seat = { userId: player.userId, host: heartbeat.host, ticket, isoWeek, ...wish };
+    const outcome = await persistently(this.venue, () => ledger.takeSeat(seat));
+    if (outcome.isActive === null) throw notFound('certification');
     if (!outcome.isActive) throw retiredCertification();
     return outcome;
   }
@@ -127,7 +127,7 @@ export class WaitingRoom {
       const bank = await checkBattleBank(this.venue, waiter.certId);
       if (bank?.published !== waiter.bank?.published) waiter.player.send('queue:status', { bank });
       waiter.bank = bank;
-      if (!bank) this.doors.lookSoon(waiter);
+      if (!bank) this.doors.lookSoon(waiter.certId);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       waiter.player.send('queue:closed', { reason: 'no_questions', message: error.message });
@@ -143,7 +143,7 @@ export class WaitingRoom {
   }
 
   private remove(waiter: Waiter, why?: QueueClosed): void {
-    if (!this.waiters.delete(waiter.ticket)) return;
+    if (!this.waiters.delete(keyOf(waiter.player.userId, waiter.ticket))) return;
     this.tellRival(waiter);
     if (why && waiter.stage === 'waiting') waiter.player.send('queue:closed', why);
   }

@@ -20,7 +20,7 @@ import { notFound, unauthorized } from '../../errors';
 import { finishAnsweredSets, saveDeviceSets } from './deviceSets';
 import { markAttempt, readAttempts } from './marking';
 import { findOverview } from './overview';
-import { updateStreak } from './streaks';
+import { updateStreaks } from './streaks';
 import { withTheirSets } from './unnamedSets';
 
 /** Saves new answers as if they had come in the order in which they were given. */
@@ -69,7 +69,7 @@ async function saveBatch(transaction: Db, userId: string, batch: AttemptBatch, n
   if (rows.length > 0) {
     await weaveIn(transaction, userId, rows, facts.earlier);
     const dates = rows.map(({ answeredOn }) => answeredOn);
-    await updateStreak(transaction, holder, dates);
+    await updateStreaks(transaction, [{ holder, dates }]);
   }
   await finishAnsweredSets(transaction, userId, { rows, known: facts.sets, now });
   return { accepted: [...savedIds, ...rows.map(({ id }) => id)], rejected, postponed };

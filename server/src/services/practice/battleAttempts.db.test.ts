@@ -31,7 +31,7 @@ it("enters a battle once into each player's history, review queue and streak", a
       played({ id: randomUUID() }, first, 0),
     ],
   };
-  const record = () => server.db.transaction().execute((db) => recordBattleAttempts(db, battle));
+  const record = () => server.db.transaction().execute((db) => recordBattleAttempts(db, [battle]));
   await Promise.all([record(), record()]);
 
   expect((await tokyo.get('/v1/me')).body).toMatchObject({
@@ -42,7 +42,8 @@ it("enters a battle once into each player's history, review queue and streak", a
   expect(await server.db.selectFrom('reviewItems').selectAll().execute()).toMatchObject([
     { userId: london.id, questionId: second.id, stage: 0, dueOn: '2027-01-12' },
   ]);
-  const seen = await findSeenBits(server.db, [tokyo.id, london.id], CERT_ID);
+  const userIds = [tokyo.id, london.id];
+  const [seen] = await findSeenBits(server.db, [{ userIds, certId: CERT_ID }]);
   const met = (await bankIndex(server.context, CERT_ID)).filter((entry) => hasSeen(seen, entry));
   expect(met.map(({ id }) => id)).toEqual([first.id, second.id].sort());
 });

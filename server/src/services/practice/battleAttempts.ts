@@ -2,10 +2,10 @@ import { stepAfterAnswer } from '@certspar/core';
 import { localDateIn } from '../../calendar';
 import type { Db } from '../../db/connection';
 import { insertBattleAttempts } from '../../db/queries/practice/battleAttempts';
-import { lockStudyRecords } from '../../db/queries/practice/streaks';
-import { updateStreak } from './streaks';
+import { lockStudyRecords, type StreakHolder } from '../../db/queries/practice/streaks';
+import { updateStreaks } from './streaks';
 
-export interface BattleAttempt {
+interface BattleAttempt {
   userId: string;
   questionId: string;
   /** Null for a timeout, which counts as a miss. */
@@ -14,7 +14,7 @@ export interface BattleAttempt {
   ms: number;
 }
 
-interface PlayedBattle {
+export interface PlayedBattle {
   battleId: string;
   /** By the calendar clock. */
   endedAt: Date;
@@ -22,26 +22,29 @@ interface PlayedBattle {
   attempts: readonly BattleAttempt[];
 }
 
-/** Enters a battle into its players' histories, review queues and streaks. */
+/** Enters battles into their players' histories, review queues and streaks. */
 export async function recordBattleAttempts(
   transaction: Db,
-  { battleId, endedAt, attempts }: PlayedBattle,
+  battles: readonly PlayedBattle[],
 ): Promise<void> {
-  if (attempts.length === 0) return;
-  const userIds = [...new Set(attempts.map(({ userId }) => userId))];
-  const answeredAt = endedAt.toISOString();
-  const players = (await lockStudyRecords(transaction, userIds)).map((holder) => ({
-    holder,
-    answeredOn: localDateIn(holder.timezone, endedAt),
-  }));
-  const rows = players.flatMap(({ holder, answeredOn }) =>
-    attempts
-      .filter(({ userId }) => userId === holder.id)
-      .map((attempt) => ({ ...attempt, mode: 'battle', answeredAt, answeredOn }))
-      .map((attempt) => ({ ...attempt, ...stepAfterAnswer(null, attempt) })),
+  const userIds = new Set(battles.flatMap(({ attempts }) => attempts.map(({ userId }) => userId)));
+  if (userIds.size === 0) return;
+  const players = (await lockStudyRecords(transaction, [...userIds])).map((holder) => {
+    const rows = battles.flatMap((battle) => rowsOf(holder, battle));
+    return { holder, rows, dates: [...new Set(rows.map(({ answeredOn }) => answeredOn))] };
+  });
+  await insertBattleAttempts(
+    transaction,
+    players.flatMap(({ rows }) => rows),
   );
-  await insertBattleAttempts(transaction, battleId, rows);
-  for (const { holder, answeredOn } of players) {
-    await updateStreak(transaction, holder, [answeredOn]);
-  }
+  await updateStreaks(transaction, players);
+}
+
+function rowsOf({ id, timezone }: StreakHolder, { battleId, endedAt, attempts }: PlayedBattle) {
+  const own = attempts.filter(({ userId }) => userId === id);
+  if (own.length === 0) return [];
+  const [answeredAt, answeredOn] = [endedAt.toISOString(), localDateIn(timezone, endedAt)];
+  return own
+    .map((attempt) => ({ battleId, mode: 'battle', answeredAt, answeredOn, ...attempt }))
+    .map((attempt) => ({ ...stepAfterAnswer(null, attempt), ...attempt }));
 }

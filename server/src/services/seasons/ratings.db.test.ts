@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, seededRandom, shuffled } from '@certspar/core';
+import { DAY_MS, seededRandom, shuffled, START_RATING } from '@certspar/core';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { CERT_ID } from '../../../test/learners';
 import { playRanked, rankedBattle, rankingsOf } from '../../../test/seasons';
 import { suiteServer } from '../../../test/testServer';
-import { currentRating, rateBattle } from './ratings';
+import { rateBattles } from './ratings';
 
 const server = suiteServer();
 const play = (players, fields) => playRanked(server.context, players, fields);
 const learners = (length) => Promise.all(Array.from({ length }, () => server.learner()));
-const ratingOf = ({ id }, certId = CERT_ID) =>
-  currentRating(server.db, { certId, userId: id, now: server.context.clock.now() });
+const ratingOf = async (learner, certId = CERT_ID) =>
+  (await rankingsOf(learner, 'current', certId)).me?.rating ?? START_RATING;
 
 const deleteAccount = async (learner) => expect((await learner.delete('/v1/me')).status).toBe(204);
 
@@ -77,10 +77,10 @@ test('a settlement does not wait for an open one that ends on the same ratings',
   const [a, b, c, d, e, f] = await learners(6);
   await play([a, b]);
   await server.db.transaction().execute(async (open) => {
-    await rateBattle(open, rankedBattle(server.context, [c, d]));
+    await rateBattles(open, [rankedBattle(server.context, [c, d])]);
     await server.db.transaction().execute(async (other) => {
       await sql`set local lock_timeout = '1s'`.execute(other);
-      await rateBattle(other, rankedBattle(server.context, [e, f]));
+      await rateBattles(other, [rankedBattle(server.context, [e, f])]);
     });
   });
   expect(await rankingsOf(f)).toMatchObject({ players: 6, me: { rank: 4 } });

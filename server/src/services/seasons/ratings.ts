@@ -1,14 +1,13 @@
-import { applyElo, ratedOutcomeFor, seasonAt, START_RATING } from '@certspar/core';
+import { applyElo, ratedOutcomeFor, seasonAt, type Pair } from '@certspar/core';
 import type { Db } from '../../db/connection';
 import {
   deleteRankEntries,
-  findRating,
   lockRatings,
   saveRatingChanges,
   type RatingChange,
 } from '../../db/queries/seasons/ratings';
 
-interface RankedBattle {
+export interface RankedBattle {
   battleId: string;
   certId: string;
   /** By the calendar clock. It decides the season, however late the battle is settled. */
@@ -16,14 +15,6 @@ interface RankedBattle {
   playerIds: readonly [string, string];
   /** Null for a draw. */
   winnerId: string | null;
-}
-
-export async function currentRating(
-  db: Db,
-  { certId, userId, now }: { certId: string; userId: string; now: Date },
-): Promise<number> {
-  const entry = await findRating(db, { certId, isoWeek: seasonAt(now).isoWeek }, userId);
-  return entry?.rating ?? START_RATING;
 }
 
 function inPlayerOrder<Row extends { userId: string }>(
@@ -35,28 +26,34 @@ function inPlayerOrder<Row extends { userId: string }>(
 }
 
 /**
- * Rates a battle inside the transaction that settles it, and gives the changes in the order of
- * `playerIds`. A repeat changes nothing and gives the same. Null means that the battle stays
- * unrated, because a player's account is gone.
+ * Rates battles that share no player, inside the transaction that settles them. It gives each one's
+ * changes by its id, in the order of `playerIds`. A repeat changes nothing and gives the same. Null
+ * means that the battle stays unrated, because a player's account is gone.
  */
-export async function rateBattle(
+export async function rateBattles(
   transaction: Db,
-  { playerIds, winnerId, ...battle }: RankedBattle,
-): Promise<[RatingChange, RatingChange] | null> {
-  const inSeason = { ...battle, isoWeek: seasonAt(battle.startedAt).isoWeek };
-  const entries = inPlayerOrder(await lockRatings(transaction, inSeason, playerIds), playerIds);
-  if (!entries) return null;
+  battles: readonly RankedBattle[],
+): Promise<Map<string, Pair<RatingChange> | null>> {
+  if (battles.length === 0) return new Map();
+  const inSeason = battles.map((one) => ({ isoWeek: seasonAt(one.startedAt).isoWeek, ...one }));
+  const locked = await lockRatings(transaction, inSeason);
 
-  const [first, second] = entries;
-  const outcome = ratedOutcomeFor(first.userId, winnerId);
-  const [firstAfter, secondAfter] = applyElo([first.rating, second.rating], outcome);
-  const changes = entries.map(({ userId, rating }) => ({
-    userId,
-    before: rating,
-    after: userId === first.userId ? firstAfter : secondAfter,
-    outcome: ratedOutcomeFor(userId, winnerId),
-  }));
-  return inPlayerOrder(await saveRatingChanges(transaction, inSeason, changes), playerIds);
+  const seats = inSeason.flatMap(({ playerIds, winnerId, ...battle }) => {
+    const entries = inPlayerOrder(locked, playerIds);
+    if (!entries) return [];
+    const [first, second] = entries;
+    const outcome = ratedOutcomeFor(first.userId, winnerId);
+    const [firstAfter, secondAfter] = applyElo([first.rating, second.rating], outcome);
+    return entries.map(({ userId, rating }) => ({
+      userId,
+      before: rating,
+      after: userId === first.userId ? firstAfter : secondAfter,
+      outcome: ratedOutcomeFor(userId, winnerId),
+      ...battle,
+    }));
+  });
+  const changes = await saveRatingChanges(transaction, seats);
+  return new Map(battles.map((one) => [one.battleId, inPlayerOrder(changes, one.playerIds)]));
 }
 
 /**

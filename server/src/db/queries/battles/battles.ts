@@ -1,12 +1,13 @@
 import {
   DELETED_USER_NAME,
-  nextDeadline,
   type BattleResult,
   type BattleStart,
   type BattleState,
 } from '@certspar/core';
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../connection';
+import { givenRows } from '../fragments';
+import { liveRowOf } from './liveBattles';
 
 /** A battle, live or over. */
 export interface BattleRecord {
@@ -44,6 +45,11 @@ export async function findBattle(db: Db, id: string): Promise<BattleRecord | und
   return record;
 }
 
+export async function findBattles(db: Db, ids: string[]): Promise<(BattleRecord | undefined)[]> {
+  const records = await selectBattles(db, sql`select * from battles where id = any (${ids})`);
+  return ids.map((id) => records.find(({ card }) => card.battleId === id));
+}
+
 /** A learner's ended battles, newest first, from after the battle `afterId`. */
 export function listEndedBattles(db: Db, userId: string, limit: number, afterId?: string) {
   const newestFirst = sql`order by started_at desc, id desc limit ${limit}`;
@@ -59,79 +65,64 @@ export function listEndedBattles(db: Db, userId: string, limit: number, afterId?
   );
 }
 
-/** Starts the battle if both players still wait on the tickets in its state, and says if it did. */
-export async function insertBattle(db: Db, record: BattleRecord): Promise<boolean> {
-  const { card, state } = record;
-  const [first, second] = card.playerIds;
+/**
+ * Takes battles that share no player. It starts each whose players still wait on the claims in its
+ * state, and says of each if it did.
+ */
+export async function insertBattles(db: Db, records: BattleRecord[]): Promise<boolean[]> {
+  const userIds = records.flatMap(({ card }) => card.playerIds);
+  const given = givenRows(
+    records.map((record) => {
+      const { questionIds, startedAt } = record;
+      const { certId, kind, playerIds } = record.card;
+      return { ...liveRowOf(record), certId, kind, playerIds, questionIds, startedAt };
+    }),
+    `id uuid, version integer, due_at bigint, state json, "certId" text, kind battle_kind,
+     "playerIds" uuid[], "questionIds" uuid[], "startedAt" timestamptz`,
+  );
+  const claims = records.flatMap(({ card, state }) =>
+    state.seats.map(({ host, ticket }, side) => `${card.playerIds[side]} ${host} ${ticket}`),
+  );
   // Accounts are locked before seats, in the order that deleting an account takes them.
-  const { numAffectedRows } = await sql`
+  const { rows } = await sql<{ id: string }>`
     with players as (
-      select id from users where id in (${first}, ${second}) order by id for key share
+      select id from users where id = any (${userIds}) for key share skip locked
     ), seats as (
       select user_id from battle_seats
-      where user_id in (${first}, ${second}) and battle_id is null
-        and (select count(*) from players) = 2
-        and ticket = case user_id when ${first} then ${state.seats[0].ticket}::bigint
-                                  else ${state.seats[1].ticket}::bigint end
+      where user_id = any (array(select id from players)) and battle_id is null
+        and concat_ws(' ', user_id, host, ticket) = any (${claims})
       order by user_id for update
+    ), started as (
+      select * from ${given} where "playerIds" <@ array(select user_id from seats)
     ), battle as (
       insert into battles
         (id, cert_id, kind, first_player_id, second_player_id, question_ids, started_at)
-      select ${card.battleId}, ${card.certId}, ${card.kind}, ${first}, ${second},
-             ${record.questionIds}, ${record.startedAt}
-      where (select count(*) from seats) = 2
-      returning id
+      select id, "certId", kind, "playerIds"[1], "playerIds"[2], "questionIds", "startedAt"
+      from started
     ), live as (
       insert into live_battles (id, version, due_at, state)
-      select id, ${state.version}, ${nextDeadline(state).at}, ${JSON.stringify(state)} from battle
+      select id, version, due_at, state from started
+    ), seated as (
+      update battle_seats
+      set battle_id = (select id from started where user_id = any ("playerIds")), rival_id = null
+      where user_id = any (array(select unnest("playerIds") from started))
     )
-    update battle_seats set battle_id = battle.id, rival_id = null
-    from battle where user_id in (${first}, ${second})`.execute(db);
-  return Boolean(numAffectedRows);
+    select id from started`.execute(db);
+  return records.map(({ card }) => rows.some(({ id }) => id === card.battleId));
 }
 
-// Every answer runs this, so it skips even the cost of a template.
-const UPDATE_LIVE_BATTLE = `
-  update live_battles set version = $2, due_at = $3, state = $4 where id = $1 and version = $2 - 1`;
-
-/** Stores a state only over the version that it was made from, and says if it did. */
-export async function updateLiveBattle(db: Db, id: string, state: BattleState): Promise<boolean> {
-  const values = [id, state.version, nextDeadline(state).at, JSON.stringify(state)];
-  const { numAffectedRows } = await db.executeQuery(CompiledQuery.raw(UPDATE_LIVE_BATTLE, values));
-  return Boolean(numAffectedRows);
-}
-
-/** The same for a last state. It returns the players, of whom one may have gone by now. */
-export async function endLiveBattle(db: Db, { card, state, ratings }: BattleRecord, endedAt: Date) {
-  const { rows } = await sql<Pick<BattleStart, 'playerIds'>>`
-    with ended as (
-      delete from live_battles where id = ${card.battleId} and version = ${state.version - 1}
-      returning id
-    )
-    update battles
-    set ended_at = ${endedAt}, final_state = ${JSON.stringify(state)},
-        ratings = ${ratings && JSON.stringify(ratings)}
-    where id = (select id from ended)
-    returning json_build_array(first_player_id, second_player_id) as player_ids`.execute(db);
-  return rows[0]?.playerIds;
-}
-
-/** Those of the battles that have moved past these versions. One that has ended has no state. */
-export async function findNewerStates(db: Db, known: { id: string; version: number }[]) {
-  const { rows } = await sql<{ id: string; state: BattleState | null }>`
-    select id, state
-    from json_to_recordset(${JSON.stringify(known)}) as known (id uuid, version integer)
-    left join live_battles live using (id)
-    where live.version is distinct from known.version`.execute(db);
-  return rows;
-}
-
-export function findBattlesDueBefore(db: Db, moment: number, limit: number) {
-  return db
-    .selectFrom('liveBattles')
-    .select('id')
-    .where('dueAt', '<', moment)
-    .orderBy(sql`random()`)
-    .limit(limit)
-    .execute();
+/** Gives each battle's players by its id, since one may have gone by now. */
+export async function saveResults(transaction: Db, records: BattleRecord[], endedAt: Date) {
+  const results = records.map(({ card, state, ratings }) => ({
+    id: card.battleId,
+    state,
+    ratings,
+  }));
+  const { rows } = await sql<{ id: string } & Pick<BattleStart, 'playerIds'>>`
+    update battles set ended_at = ${endedAt}, final_state = state, ratings = given.ratings
+    from ${givenRows(results, 'id uuid, state json, ratings json')}
+    where battles.id = any (${results.map(({ id }) => id)}) and battles.id = given.id
+    returning battles.id, json_build_array(first_player_id, second_player_id) as player_ids
+  `.execute(transaction);
+  return new Map(rows.map(({ id, playerIds }) => [id, playerIds]));
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../connection';
 
 interface BattleAttemptRow extends AnswerTime, Partial<ReviewStep> {
+  battleId: string;
   userId: string;
   questionId: string;
   choiceIndex: number | null;
@@ -11,17 +12,18 @@ interface BattleAttemptRow extends AnswerTime, Partial<ReviewStep> {
 }
 
 /** The ids follow from the battle, so saving it twice changes nothing. */
-export async function insertBattleAttempts(db: Db, battleId: string, rows: BattleAttemptRow[]) {
+export async function insertBattleAttempts(db: Db, rows: BattleAttemptRow[]) {
   await sql`
     with given as (
       select * from json_to_recordset(${JSON.stringify(rows)}) as given (
-        "userId" uuid, "questionId" uuid, "choiceIndex" smallint, correct boolean, ms numeric,
+        "battleId" text, "userId" uuid, "questionId" uuid,
+        "choiceIndex" smallint, correct boolean, ms numeric,
         "answeredAt" timestamptz, "answeredOn" date, stage smallint, "dueAt" timestamptz, "dueOn" date
       )
     ), added as (
       insert into attempts (user_id, id, question_id, cert_id, section_id, claimed_mode, mode,
                             choice_index, correct, ms, answered_at, answered_on)
-      select "userId", overlay(overlay(md5(${battleId}::text || "questionId") placing '3' from 13)
+      select "userId", overlay(overlay(md5("battleId" || "questionId") placing '3' from 13)
                                placing '8' from 17)::uuid,
              "questionId", cert_id, section_id, 'battle', 'battle',
              "choiceIndex", correct, ms, "answeredAt", "answeredOn"

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../connection';
+import { givenRows } from '../fragments';
 
 const BLOCK_SIZE = 1024;
 
@@ -7,7 +8,10 @@ const BLOCK_SIZE = 1024;
 export type SeenBits = Record<number, string>;
 
 /** An expression for what any of these learners has met of a certification's questions. */
-export function seenBits(userIds: readonly string[], certId: string) {
+export function seenBits(
+  userIds: readonly string[] | Expression<string[]>,
+  certId: string | Expression<string>,
+) {
   return sql<SeenBits>`(
     select coalesce(json_object_agg(block, bits), '{}') from (
       select block, bit_or(bits) as bits from seen_questions
@@ -15,10 +19,18 @@ export function seenBits(userIds: readonly string[], certId: string) {
     ) blocks)`;
 }
 
-export async function findSeenBits(db: Db, userIds: readonly string[], certId: string) {
+export interface Audience {
+  userIds: string[];
+  certId: string;
+}
+
+export async function findSeenBits(db: Db, audiences: Audience[]): Promise<SeenBits[]> {
   const { rows } = await sql<{ seen: SeenBits }>`
-    select ${seenBits(userIds, certId)} as seen`.execute(db);
-  return rows[0]?.seen ?? {};
+    select ${seenBits(sql`"userIds"`, sql`"certId"`)} as seen
+    from ${givenRows(audiences, '"userIds" uuid[], "certId" text')} order by ordinality`.execute(
+    db,
+  );
+  return rows.map(({ seen }) => seen);
 }
 
 export function hasSeen(seen: SeenBits, { slot }: { slot: number }): boolean {

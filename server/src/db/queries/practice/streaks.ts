@@ -1,6 +1,7 @@
 import type { LocalDate, Streak } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
+import { givenRows } from '../fragments';
 
 export type StreakHolder = Streak & { id: string; timezone: string };
 
@@ -10,6 +11,15 @@ export async function lockStudyRecords(transaction: Db, userIds: readonly string
     select id, timezone, streak, last_study_date, freeze_used_week from users
     where id = any (${userIds}::uuid[]) order by id for no key update`.execute(transaction);
   return rows;
+}
+
+export async function saveStreaks(transaction: Db, holders: StreakHolder[]): Promise<void> {
+  await sql`
+    update users
+    set streak = given.streak, last_study_date = "lastStudyDate", freeze_used_week = "freezeUsedWeek"
+    from ${givenRows(holders, 'id uuid, streak integer, "lastStudyDate" date, "freezeUsedWeek" text')}
+    where users.id = any (${holders.map(({ id }) => id)}) and users.id = given.id
+  `.execute(transaction);
 }
 
 export async function listStudyDates(db: Db, userId: string): Promise<LocalDate[]> {

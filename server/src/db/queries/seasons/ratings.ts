@@ -2,6 +2,7 @@ import { START_RATING, type RatedOutcome } from '@certspar/core';
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
 import type { SeasonKey } from '../../tables/seasons';
+import { givenRows } from '../fragments';
 
 export interface RatingChange {
   userId: string;
@@ -9,54 +10,50 @@ export interface RatingChange {
   after: number;
 }
 
-export function findRating(db: Db, { certId, isoWeek }: SeasonKey, userId: string) {
-  return db
-    .selectFrom('rankEntries')
-    .select('rating')
-    .where('userId', '=', userId)
-    .where('isoWeek', '=', isoWeek)
-    .where('certId', '=', certId)
-    .executeTakeFirst();
+interface RatedSeat extends RatingChange, SeasonKey {
+  battleId: string;
+  startedAt: Date;
+  outcome: RatedOutcome;
 }
 
 /**
- * Locks both players' entries in user order, opening any that is missing. It gives none if either
- * account is gone. Accounts are locked before entries, as when one is deleted.
+ * Locks the players' entries in user order, opening any that is missing. It gives none for a pair
+ * of whom either account is gone. Accounts are locked before entries, as when one is deleted.
  */
 export async function lockRatings(
   transaction: Db,
-  { certId, isoWeek }: SeasonKey,
-  [firstId, secondId]: readonly [string, string],
+  pairs: (SeasonKey & { playerIds: readonly [string, string] })[],
 ) {
   const { rows } = await sql<{ userId: string; rating: number }>`
     with players as (
-      select id from users where id in (${firstId}, ${secondId}) order by id for key share
+      select id from users where id = any (${pairs.flatMap(({ playerIds }) => playerIds)})
+      order by id for key share
     )
     insert into rank_entries (cert_id, iso_week, user_id, rating)
-    select ${certId}, ${isoWeek}, id, ${START_RATING} from players
-    where (select count(*) from players) = 2
-    order by id
+    select "certId", "isoWeek", unnest("playerIds") as user_id, ${START_RATING}
+    from ${givenRows(pairs, '"certId" text, "isoWeek" text, "playerIds" uuid[]')}
+    where "playerIds" <@ array(select id from players)
+    order by user_id
     on conflict (user_id, iso_week, cert_id) do update set iso_week = excluded.iso_week
     returning user_id, rating`.execute(transaction);
   return rows;
 }
 
-/** Applies a battle's changes. If it has been rated before, gives those changes and does nothing. */
+/** Applies the changes. For a battle that has been rated before, it gives those and does nothing. */
 export async function saveRatingChanges(
   transaction: Db,
-  battle: SeasonKey & { battleId: string; startedAt: Date },
-  changes: (RatingChange & { outcome: RatedOutcome })[],
+  seats: RatedSeat[],
 ): Promise<RatingChange[]> {
-  const { battleId, certId, isoWeek, startedAt } = battle;
-  const given = changes.map(
-    ({ userId, before, after, outcome }) =>
-      sql`(${userId}::uuid, ${before}::integer, ${after}::integer, ${outcome})`,
+  const given = givenRows(
+    seats,
+    `"battleId" uuid, "userId" uuid, "certId" text, "isoWeek" text, "startedAt" timestamptz,
+     before integer, after integer, outcome text`,
   );
   const { rows } = await sql<RatingChange>`
-    with given (user_id, before, after, outcome) as (values ${sql.join(given)}),
+    with given as (select *, "userId" as user_id from ${given}),
     saved as (
       insert into rating_changes (battle_id, user_id, cert_id, iso_week, started_at, before, after)
-      select ${battleId}, user_id, ${certId}, ${isoWeek}, ${startedAt}, before, after from given
+      select "battleId", user_id, "certId", "isoWeek", "startedAt", before, after from given
       on conflict do nothing
       returning user_id, cert_id, iso_week, before, after
     ),
@@ -74,7 +71,10 @@ export async function saveRatingChanges(
     )
     select user_id, before, after from saved
     union all
-    select user_id, before, after from rating_changes where battle_id = ${battleId}
+    select earlier.* from given, lateral (
+      select user_id, before, after from rating_changes
+      where (battle_id, user_id) = ("battleId", "userId") limit 1
+    ) earlier
   `.execute(transaction);
   return rows;
 }
