@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { invitationListSchema, queueClosedSchema, queueStatusSchema } from '@certspar/core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { heardOf, newPlayer, ownCertification, startBattle } from '../../test/battles';
+import { answerNext, heardOf, newPlayer, ownCertification, startBattle } from '../../test/battles';
 import { startModelServer } from '../../test/modelServer';
 import { seedQuestions } from '../../test/questions';
 import { startTestServer, suiteServer } from '../../test/testServer';
@@ -89,14 +89,14 @@ it.concurrent('draws short questions that neither player has seen', async () => 
   const certId = await ownCertification(server, 6);
   await seedQuestions(server.db, certId, 20, { short: false });
   const [a, b] = await startBattle(server, { certId });
-  const { battleId, question } = await a.socket.next('battle:question');
+  const { battleId, questionId } = await answerNext(a.socket);
   await a.socket.emitWithAck('battle:leave', { battleId });
 
   for (const { socket } of [a, b]) await join(socket, certId);
   const next = await a.socket.next('battle:start');
   const battle = server.db.selectFrom('battles').selectAll().where('id', '=', next.battleId);
   const bank = server.db.selectFrom('questions').selectAll().where('certId', '=', certId);
-  const fresh = (await bank.execute()).filter(({ id, short }) => short && id !== question.id);
+  const fresh = (await bank.execute()).filter(({ id, short }) => short && id !== questionId);
   const { questionIds } = await battle.executeTakeFirst();
   expect(new Set(questionIds)).toEqual(new Set(fresh.map(({ id }) => id)));
 });
