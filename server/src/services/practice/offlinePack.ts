@@ -31,8 +31,13 @@ export async function buildOfflinePack(
   const pool = () => bank.sections.flatMap(({ questions }) => questions);
   const days = { from: today, count: OFFLINE_PACK.daysAhead + 1 };
   const picks = active ? await pickDailyQuestions(context, certId, pool, days) : [];
-  const picked = await findQuestions(db, bank.sendable(picks.map(({ questionId }) => questionId)));
   const dueBy = shiftDate(today, OFFLINE_PACK.daysAhead);
+  const [reviews, questions, picked, removedIds] = await Promise.all([
+    listReviewItems(db, learner.id, { certId, dueBy, withBattleOnly: false }),
+    findQuestions(db, bank.sendable(drawn.map(({ id }) => id))),
+    findQuestions(db, bank.sendable(picks.map(({ questionId }) => questionId))),
+    listRemovedIds(db, heldIds),
+  ]);
   const mustFill = fillsEmptyBank && active && drawn.length === 0;
 
   return {
@@ -41,14 +46,14 @@ export async function buildOfflinePack(
     bankVersion,
     attemptCount,
     sections: bank.sections.map(({ questions, ...section }) => section),
-    questions: await findQuestions(db, bank.sendable(drawn.map(({ id }) => id))),
+    questions,
     seenIds: bank.sendable(drawn.filter(bank.isSeen).map(({ id }) => id)),
-    reviews: await listReviewItems(db, learner.id, { certId, dueBy, withBattleOnly: false }),
+    reviews,
     dailies: picks.flatMap(({ date, questionId }) => {
       const question = picked.find(({ id }) => id === questionId);
       return question ? [{ date, question }] : [];
     }),
-    removedIds: await listRemovedIds(db, heldIds),
+    removedIds,
     bank: mustFill
       ? await requestQuestions(context, certId, { ...caller, needed: SET_SIZE })
       : undefined,
