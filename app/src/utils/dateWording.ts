@@ -1,4 +1,8 @@
-import { format, isThisYear, isToday, isYesterday, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
 
 // Every date that a learner reads is worded here, day first. Each takes an ISO date or instant.
 

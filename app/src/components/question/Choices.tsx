@@ -72,7 +72,7 @@ export default function Choices({ question, pickedIndex, correctIndex, onPick, l
                 </AppText>
               )}
             </View>
-            <Row grow wrap justify="space-between" style={styles.words}>
+            <Row grow wrap gap="xs" justify="space-between">
               <AppText variant="heading" tone={isDimmed ? 'faint' : 'text'}>
                 {text}
               </AppText>
@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.card,
   },
   large: { minHeight: theme.size.control + theme.space.xs },
-  words: { rowGap: 0 },
   dimmed: { borderColor: theme.colors.outline, backgroundColor: theme.colors.inset },
   badge: {
     width: 28,
