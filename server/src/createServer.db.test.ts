@@ -37,6 +37,7 @@ it('refuses to add a route that states no access rule', async () => {
 it.each([
   ['an unknown address', '/nowhere', '{}', 404, 'not_found'],
   ['a broken address', '/v1/%zz', '{}', 400, 'invalid_input'],
+  ['an endless address', `/${'x'.repeat(20_000)}`, '{}', 431, 'too_large'],
   ['broken JSON', '/v1/auth/refresh', '{"', 400, 'invalid_input'],
   ['a huge body', '/v1/auth/refresh', `"${'x'.repeat(530_000)}"`, 413, 'too_large'],
 ])('answers %s in the one error shape', async (_, path, text, status, code) => {

@@ -17,6 +17,7 @@ import { notFound } from '../errors';
 import { toRefusal } from '../refusals';
 import { guardRoutes } from './access';
 import { addServiceRoutes } from './serviceRoutes';
+import { refuseUnreadableRequest } from './unreadableRequests';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -66,6 +67,7 @@ export async function createApi(context: Context): Promise<Api> {
     // Fastify's own 503 has neither our error shape nor CORS headers, and the database closes last.
     return503OnClosing: false,
     frameworkErrors: sendRefusal,
+    clientErrorHandler: refuseUnreadableRequest,
   }).withTypeProvider<ZodTypeProvider>();
 
   acceptEmptyJson(api);

@@ -14,7 +14,7 @@ const NONE = { items: [] };
 export function routeRules(owned) {
   const { userId, set, question, attempts, marks, post, comment, dm, message, upload } = owned;
   const exam = { id: certId };
-  const email = 'someone@certspar.test';
+  const email = `${crypto.randomUUID()}@certspar.test`;
   const stale = { body: { refreshToken: 'stale' } };
   const file = { body: Buffer.from(`id,name\n${certId},Renamed`), type: 'text/csv' };
   const on = ({ id }, more = {}) => ({ id, ...more });
