@@ -9,6 +9,7 @@ import type { Mailbox } from '@certspar/server/test/mailbox';
 import escapeHtml from 'escape-html';
 import { z } from 'zod';
 import { htmlPage } from './htmlPage';
+import { awaitSampleBank } from './samples/banks';
 import type { SettableClock } from './settableClock';
 
 const loginSchema = z.object({
@@ -28,16 +29,22 @@ function mailboxPage({ letters }: Mailbox): string {
   return htmlPage('Mailbox', reload + (cards.join('') || '<p>Sign-in codes appear here.</p>'));
 }
 
+interface StandIns {
+  clock: SettableClock;
+  mailbox: Mailbox;
+  hasSampleBanks: boolean;
+}
+
 export function addDevRoutes(
   { api, context }: CertsparServer,
-  clock: SettableClock,
-  mailbox: Mailbox,
+  { clock, mailbox, hasSampleBanks }: StandIns,
 ): void {
   const config = { access: 'guest', perMinute: 100_000 } as const;
 
   api.post('/dev/logins', { config, schema: { body: loginSchema } }, async ({ body }) => {
     const { certId, ...fields } = body;
     await requireActiveCertification(context.db, certId);
+    if (hasSampleBanks) await awaitSampleBank(context, certId);
     const signedIn = await signInNewLearner(context, {
       ...fields,
       targetCertId: certId,

@@ -2,8 +2,8 @@ import escapeHtml from 'escape-html';
 
 const STYLE = `
   body { margin: 0 auto; max-width: 420px; padding: 24px 16px; background: #0b1118; color: #f4f8fc;
-         font: 15px/22px system-ui, sans-serif; }
-  h1 { font-size: 28px; font-weight: 900; }
+         font: 15px/22px Roboto, system-ui, sans-serif; }
+  h1 { font-size: 28px; line-height: 34px; font-weight: 900; }
   p, small { color: #b4c3d4; }
   .card { display: block; box-sizing: border-box; width: 100%; margin: 12px 0; padding: 16px;
           border: 1px solid #5f7590; border-radius: 16px; background: #151f2b; color: inherit;

@@ -78,11 +78,13 @@ export async function startDevServer(variables: Environment, options: DevServerO
 
   await clock.follow(context);
   await billing.attach(server);
-  addDevRoutes(server, clock, mailbox);
+  const hasSamples = environment.SAMPLES !== 'off';
+  // A real model costs money, so it writes only for certifications that someone opens.
+  const hasSampleBanks = hasSamples && !hasRealModel;
+  addDevRoutes(server, { clock, mailbox, hasSampleBanks });
   await seedTestLogins(context.db);
-  if (environment.SAMPLES !== 'off') {
-    // A real model costs money, so it writes only for certifications that someone opens.
-    if (!hasRealModel) await seedBanks(context);
+  if (hasSamples) {
+    if (hasSampleBanks) await seedBanks(context);
     const learners = await seedSampleLearners(context.db);
     await seedSeasons(context, learners);
     await seedCommunity(context, learners);

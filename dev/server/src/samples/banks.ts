@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '@certspar/server/context';
 import { listActiveBanks } from '@certspar/server/db/queries/questions/banks';
 import { growBank } from '@certspar/server/services/banks/demand';
+import { requireStanding } from '@certspar/server/services/banks/status';
 
 const FULL_SIZE = 60;
+const WAIT = { looks: 100, everyMs: 200 };
 
 /** The certifications for which the stand-in has the most questions. */
 export const FULLEST_BANKS = [
@@ -28,4 +31,14 @@ export async function seedBanks(context: Context): Promise<void> {
     .map(({ certId }) => certId);
   const unfilled = FULLEST_BANKS.filter((certId) => !filled.includes(certId));
   await Promise.all(unfilled.map((certId) => growBank(context, certId, FULL_SIZE)));
+}
+
+/** On a first start, waits for a sample bank that is still filling. */
+export async function awaitSampleBank({ db }: Context, certId: string): Promise<void> {
+  if (!FULLEST_BANKS.includes(certId)) return;
+  for (let look = 0; look < WAIT.looks; look++) {
+    const { state, activeCount } = await requireStanding(db, { certId, kind: 'questions' });
+    if (state !== 'running' || activeCount >= FULL_SIZE) return;
+    await sleep(WAIT.everyMs);
+  }
 }
