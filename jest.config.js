@@ -12,5 +12,7 @@ const project = (platform, endings) => ({
 module.exports = {
   // Whatever renders runs as both phones. Plain logic is the same on each, so it runs once.
   projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
+  // One for each phone. Each compiles its own copy of every module, so more would repeat that work.
+  maxWorkers: 2,
   testTimeout: 90_000,
 };

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
+import StartUp from './src/components/StartUp';
 import Toasts from './src/components/Toasts';
 import { installParts, type AppParts } from './src/config/parts';
 import { theme } from './src/constants/theme';
-import { useStartUp } from './src/hooks/useStartUp';
 import AppNavigation from './src/navigation/AppNavigation';
 import { queryClient } from './src/services/queryClient';
 
@@ -17,13 +17,16 @@ export function createApp(parts: AppParts) {
   void preventAutoHideAsync();
 
   return function App() {
-    const isReady = useStartUp();
     return (
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="light" />
-            <CrashGuard>{isReady && <AppNavigation />}</CrashGuard>
+            <CrashGuard>
+              <StartUp>
+                <AppNavigation />
+              </StartUp>
+            </CrashGuard>
             <Toasts />
           </QueryClientProvider>
         </SafeAreaProvider>

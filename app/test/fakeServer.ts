@@ -26,11 +26,11 @@ export function fakeServer(replies) {
   return calls;
 }
 
-export function memoryTokenStore(session) {
-  let stored = session ? JSON.stringify(session) : null;
+export function memoryTokenStore(values = {}) {
   return {
-    read: async () => stored,
-    write: async (value) => void (stored = value),
-    clear: async () => void (stored = null),
+    values,
+    read: async (key) => values[key] ?? null,
+    write: async (key, value) => void (values[key] = value),
+    clear: async (key) => void Reflect.deleteProperty(values, key),
   };
 }

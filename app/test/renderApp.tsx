@@ -13,8 +13,10 @@ import { createApp } from '../App';
 import { phoneParts } from '../src/config/phoneParts';
 import { navigationRef } from '../src/navigation/ref';
 import { queryClient } from '../src/services/queryClient';
+import { DEVICE_STORES } from '../src/store/restoreDevice';
 import { useAccountStore } from '../src/store/useAccountStore';
 import { fakeServer, memoryTokenStore } from './fakeServer';
+import { fakeSocket } from './fakeSocket';
 
 export const MIKA = {
   id: '11111111-1111-4111-8111-111111111111',
@@ -53,24 +55,44 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   queryClient.clear();
+  for (const store of DEVICE_STORES) store.setState(store.getInitialState(), true);
   await AsyncStorage.clear();
+  jest.clearAllMocks();
+  fakeSocket.emitWithAck.mockReset().mockResolvedValue({ ok: true });
 });
 
-/**
- * Starts the whole app as `user` (null for a guest) against a table of replies, and navigates with
- * the arguments in `at`. Returns the HTTP calls that it makes.
- */
-export async function renderApp({ user = MIKA, replies = {}, parts = {}, at, online = true } = {}) {
-  const calls = fakeServer({ 'GET /v1/me': () => useAccountStore.getState().user, ...replies });
-  const session = user && { userId: user.id, accessToken: 'access', refreshToken: 'refresh' };
-  useAccountStore.setState({ user, hasExpired: false });
-  onlineManager.setOnline(online);
+const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
-  const App = createApp({ ...phoneParts, tokenStore: memoryTokenStore(session), ...parts });
+export const shownScreen = () => navigationRef.getCurrentRoute().name;
+export const untilReady = () =>
+  waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 60_000 });
+export const signInAs = (user) => act(() => useAccountStore.getState().signIn({ user, ...TOKENS }));
+
+/** Starts the whole app on the device as it is, against a table of replies. Returns its HTTP calls. */
+export function launchApp({ tokenStore, replies = {}, parts = {}, online = true }) {
+  const calls = fakeServer({ 'GET /v1/me': () => useAccountStore.getState().user, ...replies });
+  onlineManager.setOnline(online);
+  const App = createApp({ ...phoneParts, apiUrl: 'https://server.test', tokenStore, ...parts });
   render(<App />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return { calls, tokenStore };
+}
+
+/** Starts the app as `user` (null for a guest), and navigates with the arguments in `at`. */
+export async function renderApp({ user = MIKA, at, ...setup } = {}) {
+  useAccountStore.setState({ user, hasExpired: false });
+  const session = user && JSON.stringify({ userId: user.id, ...TOKENS });
+  const app = launchApp({
+    tokenStore: memoryTokenStore({ 'certspar.session': session }),
+    ...setup,
+  });
+  await untilReady();
   await act(async () => at && navigationRef.navigate(...at));
-  return { calls };
+  return app;
+}
+
+export async function type(label, text) {
+  const box = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(box, text));
 }
 
 export async function press(name, role = 'button') {

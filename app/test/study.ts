@@ -1,7 +1,3 @@
-import { usePackStore } from '../src/store/practice/usePackStore';
-import { useStudyStore } from '../src/store/practice/useStudyStore';
-import { useTrialStore } from '../src/store/practice/useTrialStore';
-
 const certId = 'comptia-network-plus';
 const NOW = '2027-01-12T09:00:00.000Z';
 const SECTION = { id: '22222222-2222-4222-8222-222222222222', name: 'Concepts', weight: 100 };
@@ -35,6 +31,14 @@ export const SET = {
   answers: [],
 };
 
+export const GLOSSARY = {
+  state: 'ready',
+  message: null,
+  items: [
+    { id: '66666666-6666-4666-8666-666666666666', term: 'ARP', definition: 'Finds a MAC address.' },
+  ],
+};
+
 export const overview = (fields = {}) => ({
   ...VERSIONS,
   now: NOW,
@@ -44,6 +48,7 @@ export const overview = (fields = {}) => ({
   studyDates: [],
   usage: { isoWeek: '2027-W02', practiceQuestions: 0, sectionPracticeUsed: 0 },
   openSectionId: null,
+  openSets: [],
   reviewsDue: 0,
   sections: [{ ...SECTION, answered: 0, correct: 0 }],
   dailyAnswer: null,
@@ -68,16 +73,20 @@ export const receiptFor = ({ body }) => ({
   overview: overview(),
 });
 
-/** A server with one question, on Tuesday 12 January 2027. */
+/** A server with one question and one term, on Tuesday 12 January 2027. */
 export const studyReplies = () => ({
   'GET /v1/home': overview(),
   'POST /v1/offline-packs': pack(),
   'POST /v1/practice-sessions': SET,
+  'POST /v1/trials': { certId, certName: 'CompTIA Network+', questions: [QUESTION] },
   'POST /v1/attempts': receiptFor,
-});
-
-beforeEach(() => {
-  for (const store of [useStudyStore, usePackStore, useTrialStore]) {
-    store.setState(store.getInitialState());
-  }
+  [`PUT /v1/questions/${QUESTION.id}/vote`]: {
+    questionId: QUESTION.id,
+    value: 'good',
+    reason: null,
+    goodVotes: 1,
+    badVotes: 0,
+  },
+  [`GET /v1/certifications/${certId}/glossary`]: GLOSSARY,
+  'POST /v1/flashcard-marks': { items: [] },
 });

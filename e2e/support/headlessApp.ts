@@ -19,6 +19,7 @@ export async function launchApp(apiUrl, device, faultOf = () => undefined) {
   };
   vi.resetModules();
   vi.doMock('@react-native-async-storage/async-storage', () => ({ default: storage }));
+  vi.doMock('expo-crypto', () => import('node:crypto'));
   const app = {
     ...(await import('../../app/src/config/parts')),
     ...(await import('../../app/src/services/http')),
@@ -30,17 +31,13 @@ export async function launchApp(apiUrl, device, faultOf = () => undefined) {
     ...(await import('../../app/src/store/practice/usePackStore')),
     ...(await import('../../app/src/store/practice/useStudyStore')),
     ...(await import('../../app/src/store/practice/useTrialStore')),
-    ...(await import('../../app/src/store/restoreStudyStores')),
+    ...(await import('../../app/src/store/restoreDevice')),
     ...(await import('../../app/src/store/useAccountStore')),
   };
 
   app.installParts({
     apiUrl,
-    tokenStore: {
-      read: () => storage.getItem('tokens'),
-      write: (value) => storage.setItem('tokens', value),
-      clear: () => storage.removeItem('tokens'),
-    },
+    tokenStore: { read: storage.getItem, write: storage.setItem, clear: storage.removeItem },
   });
   app.httpClient.defaults.adapter = async (config) => {
     if (!isAlive) return forever();
@@ -53,7 +50,8 @@ export async function launchApp(apiUrl, device, faultOf = () => undefined) {
     if (fault === 'lost reply') throw new AxiosError('Network Error');
     return reply;
   };
-  await Promise.all([app.useAccountStore.getState().restore(), app.restoreStudyStores()]);
+  await app.restoreDevice();
+  await app.useAccountStore.getState().matchSession();
 
   return {
     ...app,

@@ -2,8 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import type { DateInputProps } from '../config/parts';
+import { fullDate } from '../utils/dateWording';
 import { localDayOf } from '../utils/localDay';
 import Button from './Button';
 import PickerBox from './PickerBox';
@@ -13,13 +14,13 @@ import Stack from './Stack';
 const MODES = {
   date: {
     icon: 'calendar-outline',
-    shownAs: 'EEEE d MMMM yyyy',
+    show: fullDate,
     read: (date: string) => parseISO(date),
     write: localDayOf,
   },
   time: {
     icon: 'time-outline',
-    shownAs: 'HH:mm',
+    show: (time: string) => time,
     read: (time: string) => parseISO(`${localDayOf()}T${time}`),
     write: (moment: Date) => format(moment, 'HH:mm'),
   },
@@ -27,12 +28,15 @@ const MODES = {
 
 /** The system's own picker: a dialog on Android, wheels in a sheet on iOS. */
 export default function PhoneDateInput({ label, mode, value, minimum, onChange }: DateInputProps) {
-  const { icon, shownAs, read, write } = MODES[mode];
+  const { icon, show, read, write } = MODES[mode];
   const [turning, setTurning] = useState<Date | null>(null);
   const limits = { mode, minimumDate: minimum ? read(minimum) : undefined };
 
   function open() {
-    const start = value ? read(value) : new Date();
+    Keyboard.dismiss();
+    // The wheels cannot show a day before the minimum, and Done must keep what they show.
+    const shown = minimum && value && value < minimum ? minimum : value;
+    const start = shown ? read(shown) : new Date();
     if (Platform.OS !== 'android') return setTurning(start);
     DateTimePickerAndroid.open({
       ...limits,
@@ -50,7 +54,7 @@ export default function PhoneDateInput({ label, mode, value, minimum, onChange }
     <>
       <PickerBox
         label={label}
-        value={value && format(read(value), shownAs)}
+        value={value && show(value)}
         placeholder="Not set"
         icon={icon}
         onPress={open}

@@ -10,10 +10,13 @@ export default function PhoneWebPage({ url, title, onMessage, onError }: WebPage
       aria-label={title}
       source={{ uri: url }}
       onMessage={({ nativeEvent }) => {
-        if (new URL(nativeEvent.url).origin === origin) onMessage(nativeEvent.data);
+        // Android names only the sender's origin, which for a sandboxed frame is no URL at all.
+        if (`${nativeEvent.url}/`.startsWith(`${origin}/`)) onMessage(nativeEvent.data);
       }}
       onError={() => onError()}
       onHttpError={() => onError()}
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
       style={styles.page}
     />
   );

@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../constants/theme';
@@ -19,6 +27,9 @@ interface Props {
 /** A panel from the bottom of the screen. It is open for as long as it is rendered. */
 export default function Sheet({ title, onClose, tall, children }: Props) {
   const insets = useSafeAreaInsets();
+  // While one modal is fading, iOS ignores a request to close it or to open another, and the app
+  // is left under a layer that swallows every touch.
+  const fades = !useReducedMotion() && Platform.OS !== 'ios';
   const edges = {
     marginTop: insets.top + theme.space.xl,
     paddingBottom: insets.bottom + theme.space.lg,
@@ -31,10 +42,14 @@ export default function Sheet({ title, onClose, tall, children }: Props) {
       aria-label={title}
       // A modal would otherwise stay over a screen that opens by itself, as a battle does.
       visible={useIsFocused()}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={fades ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, styles.spaced, edges, tall && styles.tall]}>
           <Row>

@@ -3,9 +3,9 @@ import type { BillingService } from '../services/billing';
 import type { PushService } from '../services/push';
 
 export interface TokenStore {
-  read(): Promise<string | null>;
-  write(value: string): Promise<void>;
-  clear(): Promise<void>;
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  clear(key: string): Promise<void>;
 }
 
 export interface DateInputProps {
@@ -27,6 +27,7 @@ export interface WebPageProps {
 
 /** Everything replaceable, which an entry point hands in. */
 export interface AppParts {
+  /** Empty when the build was given none, in which case the app only says so. */
   apiUrl: string;
   tokenStore: TokenStore;
   DateInput: ComponentType<DateInputProps>;

@@ -4,7 +4,7 @@ import { secureTokenStore } from '../services/secureTokenStore';
 import type { AppParts } from './parts';
 
 export const phoneParts: AppParts = {
-  apiUrl: (process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000').replace(/\/$/, ''),
+  apiUrl: (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, ''),
   tokenStore: secureTokenStore,
   DateInput: PhoneDateInput,
   WebPage: PhoneWebPage,

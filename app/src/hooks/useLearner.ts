@@ -2,7 +2,7 @@ import type { User } from '@certspar/core';
 import { createContext, use } from 'react';
 
 /** A signed-in user who has finished onboarding. */
-export type Learner = User & { targetCertId: string; targetCertName: string };
+type Learner = User & { targetCertId: string; targetCertName: string };
 
 export function isLearner(user: User | null): user is Learner {
   return Boolean(user?.targetCertId);

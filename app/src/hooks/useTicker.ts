@@ -1,16 +1,19 @@
 import { useEffect, useState } from 'react';
 
-/** `performance.now()`, which no change to the device's clock can move, read again and again. */
-export function useTicker(everyMs: number): number {
-  const [now, setNow] = useState(() => performance.now());
+/** No change to the device's clock can move this one. */
+const steadyNow = () => performance.now();
+
+/** A clock, read again and again. Counting ticks would not do, as they stop in the background. */
+export function useTicker(everyMs: number, readClock = steadyNow): number {
+  const [now, setNow] = useState(readClock);
   useEffect(() => {
-    const timer = setInterval(() => setNow(performance.now()), everyMs);
+    const timer = setInterval(() => setNow(readClock()), everyMs);
     return () => clearInterval(timer);
-  }, [everyMs]);
+  }, [everyMs, readClock]);
   return now;
 }
 
 /** Milliseconds until a `performance.now()` time, held between 0 and the span's full length. */
-export function useMsUntil(moment: number, fullMs: number): number {
-  return Math.min(fullMs, Math.max(0, moment - useTicker(100)));
+export function useMsUntil(moment: number, fullMs: number, everyMs = 100): number {
+  return Math.min(fullMs, Math.max(0, moment - useTicker(everyMs)));
 }

@@ -6,6 +6,7 @@ import EntranceStack from './EntranceStack';
 import LearnerStack from './LearnerStack';
 import { links } from './links';
 import { navigationRef } from './ref';
+import { openWaitingScreen } from './waitingScreen';
 
 const { accent, page, card, text, outline } = theme.colors;
 const NAVIGATION_THEME: Theme = {
@@ -19,6 +20,8 @@ export default function AppNavigation() {
     <NavigationContainer
       ref={navigationRef}
       linking={links}
+      onReady={openWaitingScreen}
+      onStateChange={openWaitingScreen}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
     >

@@ -7,9 +7,9 @@ interface AnsweredQuestion {
   choiceIndex?: number;
 }
 
-export type StudyRoutes = { Study: undefined; Glossary: undefined; Diagnosis: undefined };
+type StudyRoutes = { Study: undefined; Glossary: undefined; Diagnosis: undefined };
 export type BattleRoutes = { BattleLobby: undefined; Rankings: { certId?: string } | undefined };
-export type ProfileRoutes = { Profile: undefined; History: undefined; BlockedUsers: undefined };
+type ProfileRoutes = { Profile: undefined; History: undefined; BlockedUsers: undefined };
 
 export type TabRoutes = {
   Home: undefined;

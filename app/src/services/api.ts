@@ -8,12 +8,14 @@ export async function withSession<Reply>(
   send: (headers: Record<string, string>) => Promise<Reply>,
 ): Promise<Reply> {
   const session = currentSession();
-  try {
-    return await send(bearerHeader(session));
-  } catch (error) {
+  const reply = await send(bearerHeader(session)).catch(async (error: unknown) => {
     if (!session || !(error instanceof ApiError) || error.status !== 401) throw error;
     return send(bearerHeader(await renewSession(session)));
-  }
+  });
+  // Whoever has signed in meanwhile must not see it, nor have its caller's next step taken for them.
+  const now = currentSession();
+  if (session && now && now.userId !== session.userId) throw signedOut();
+  return reply;
 }
 
 interface Call extends AxiosRequestConfig {

@@ -42,6 +42,13 @@ it('ends the session when the server refuses the refresh', async () => {
   expect(onExpired).toHaveBeenCalledTimes(1);
 });
 
+it("drops one account's reply when another has signed in meanwhile", async () => {
+  fakeServer({ 'POST /v1/images': { imageId: 'hers' } });
+  const inFlight = callApi({ method: 'POST', url: '/v1/images' });
+  await keepSession({ userId: 'tobren', ...FRESH });
+  await expect(inFlight).rejects.toMatchObject({ status: 401 });
+});
+
 it("never sends or resends one account's call as another", async () => {
   const calls = serve(FRESH);
   const inFlight = callApi({ url: '/v1/me' });

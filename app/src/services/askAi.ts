@@ -1,7 +1,7 @@
 import { answerEventSchema, ASK_AI, type AiThread, type AskRequest } from '@certspar/core';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { appParts } from '../config/parts';
+import { serverUrl } from '../utils/serverUrl';
 import { callApi, withSession } from './api';
 import { ApiError, errorFromReply } from './http';
 
@@ -16,7 +16,7 @@ export const fetchThread = (questionId: string) =>
 // Unlike axios, this fetch hands over each piece of a reply as it comes.
 function openAnswer(questionId: string, request: AskRequest, signal: AbortSignal) {
   return withSession(async (headers) => {
-    const reply = await fetch(appParts().apiUrl + threadPath(questionId), {
+    const reply = await fetch(serverUrl(threadPath(questionId)), {
       method: 'POST',
       headers: { ...headers, 'Content-Type': 'application/json' },
       body: JSON.stringify(request),
@@ -52,6 +52,7 @@ export async function streamAnswer(
     }
     throw unanswered();
   } catch (error) {
+    call.abort();
     // The server's own refusals, such as the day's cap, say more.
     throw error instanceof ApiError && error.status < 500 ? error : unanswered();
   } finally {

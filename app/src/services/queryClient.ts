@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/query-persist-client-core';
+import { persistQueryClient, removeOldestQuery } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
+import { deviceStorage } from './deviceStorage';
 import { isPassingFault } from './http';
 
 // These are only copies of the server's replies, so a new version simply discards the old ones.
@@ -24,9 +24,10 @@ export function keepRepliesOnDevice(): { restored: Promise<void>; stop(): void }
   const [stop, restored] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: deviceStorage,
       key: 'certspar.replies',
       throttleTime: 250,
+      retry: removeOldestQuery,
     }),
     buster: REPLY_FORMAT_VERSION,
     maxAge: Infinity,

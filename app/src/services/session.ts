@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import { appParts } from '../config/parts';
 import { ApiError, hasErrorCode, sendRequest } from './http';
 
+const KEY = 'certspar.session';
+
 const sessionSchema = tokensSchema.extend({ userId: idSchema });
 type Session = z.infer<typeof sessionSchema>;
 
@@ -20,16 +22,17 @@ export function onSessionExpired(listener: () => void): void {
   expiryListener = listener;
 }
 
-export async function restoreSession(): Promise<Session | null> {
-  const stored = await appParts().tokenStore.read();
+export async function restoreSession(): Promise<void> {
+  const stored = await appParts().tokenStore.read(KEY);
   current = stored ? sessionSchema.parse(JSON.parse(stored)) : null;
-  return current;
 }
 
+/** Takes effect at once. If the device cannot store it, it still holds until the app is closed. */
 export async function keepSession(session: Session | null): Promise<void> {
   current = session;
   const { tokenStore } = appParts();
-  await (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.clear());
+  const saving = session ? tokenStore.write(KEY, JSON.stringify(session)) : tokenStore.clear(KEY);
+  await saving.catch(() => {});
 }
 
 async function refresh(stale: Session): Promise<Session> {

@@ -6,19 +6,24 @@ import {
   makeRedirectUri,
 } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import appSettings from '../../app.json';
 import { redeemIdToken } from './account';
 
 export const SIGN_IN_RETURN_PATH = 'signed-in';
+/** The form that RFC 8252 asks of an installed app. app.json registers this scheme. */
+const NATIVE_RETURN_URL = `${appSettings.expo.ios.bundleIdentifier}:/${SIGN_IN_RETURN_PATH}`;
 
 async function obtainIdToken({ issuer, clientId }: IdentityProvider, nonce: string) {
   const discovery = await fetchDiscoveryAsync(issuer);
-  const client = { clientId, redirectUri: makeRedirectUri({ path: SIGN_IN_RETURN_PATH }) };
+  const redirectUri = makeRedirectUri({ native: NATIVE_RETURN_URL, path: SIGN_IN_RETURN_PATH });
+  const client = { clientId, redirectUri };
   const request = new AuthRequest({
     ...client,
     scopes: ['openid', 'email', 'profile'],
     extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce) },
   });
-  const result = await request.promptAsync(discovery);
+  // Otherwise Android closes the page when the learner leaves it to fetch a second factor.
+  const result = await request.promptAsync(discovery, { showInRecents: true });
   if (result.type === 'error') throw result.error;
   if (result.type !== 'success') return null;
   const { code = '' } = result.params;

@@ -1,10 +1,13 @@
 import type { ProfileChange, SignedIn, User } from '@certspar/core';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { patchMe, revokeSession } from '../services/account';
+import { patchMe } from '../services/account';
 import { onDevice } from '../services/deviceStorage';
 import { queryClient } from '../services/queryClient';
-import { currentSession, keepSession, onSessionExpired, restoreSession } from '../services/session';
+import { currentSession, keepSession, onSessionExpired } from '../services/session';
+import { queueSignOut } from '../services/signOuts';
+import { dropSettledRecords } from './practice/useStudyStore';
+import { useDraftStore } from './useDraftStore';
 
 interface StoredAccount {
   /** Null for a guest. Kept on the device, so that the app opens without a connection. */
@@ -14,7 +17,8 @@ interface StoredAccount {
 }
 
 interface AccountState extends StoredAccount {
-  restore(): Promise<void>;
+  /** A backup restores the account without its tokens; a reinstall on iOS does the reverse. */
+  matchSession(): Promise<void>;
   signIn(signedIn: SignedIn): Promise<void>;
   signOut(): Promise<void>;
   /** Takes the server's newest word on the signed-in user. */
@@ -29,6 +33,14 @@ export const useAccountStore = create<AccountState>()(
       const switchTo = (account: StoredAccount) => {
         queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isPublic });
         set(account);
+        // Drafts wait out an expired session, but go with a sign-out or another account.
+        if (!account.hasExpired) useDraftStore.getState().keepOnlyFor(account.user?.id);
+      };
+      const endSession = async (hasExpired: boolean) => {
+        const session = currentSession();
+        const ending = [keepSession(null), session && queueSignOut(session.refreshToken)];
+        switchTo({ user: null, hasExpired });
+        await Promise.all(ending);
       };
       onSessionExpired(() => switchTo({ user: null, hasExpired: true }));
 
@@ -36,28 +48,18 @@ export const useAccountStore = create<AccountState>()(
         user: null,
         hasExpired: false,
 
-        async restore() {
-          await useAccountStore.persist.rehydrate();
-          const session = await restoreSession().catch(() => null);
+        async matchSession() {
           const { user } = get();
-          if (session?.userId === user?.id) return;
-          // A backup restores the account without its tokens; a reinstall on iOS does the reverse.
-          switchTo({ user: null, hasExpired: user !== null });
-          await keepSession(null);
+          if (currentSession()?.userId !== user?.id) await endSession(user !== null);
         },
 
         async signIn({ user, ...tokens }) {
           await keepSession({ ...tokens, userId: user.id });
           switchTo({ user, hasExpired: false });
+          await dropSettledRecords(user.id);
         },
 
-        async signOut() {
-          const session = currentSession();
-          await keepSession(null);
-          switchTo({ user: null, hasExpired: false });
-          // Signing out works offline too: the tokens are gone from here, and expire there.
-          if (session) revokeSession(session.refreshToken).catch(() => {});
-        },
+        signOut: () => endSession(false),
 
         receiveUser(user) {
           if (user.id === get().user?.id) set({ user });
@@ -72,7 +74,6 @@ export const useAccountStore = create<AccountState>()(
     {
       ...onDevice<StoredAccount>('account', 1),
       partialize: ({ user, hasExpired }) => ({ user, hasExpired }),
-      skipHydration: true,
     },
   ),
 );

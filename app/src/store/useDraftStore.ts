@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { onDevice } from '../services/deviceStorage';
-import { useAccountStore } from './useAccountStore';
+import { currentSession } from '../services/session';
 
 export interface Draft {
   text: string;
@@ -20,6 +20,7 @@ interface DraftState extends StoredDrafts {
   write(place: string, text: string): void;
   /** Clears what was sent, and keeps whatever was typed while it was on its way. */
   settle(place: string, sent: Draft): void;
+  keepOnlyFor(userId: string | undefined): void;
 }
 
 /** Posts, comments and messages that are typed and not yet sent. */
@@ -30,13 +31,17 @@ export const useDraftStore = create<DraftState>()(
 
       write(place, text) {
         const draft = text === '' ? undefined : { text, clientId: randomUUID() };
-        const ownerId = useAccountStore.getState().user?.id ?? get().ownerId;
+        const ownerId = currentSession()?.userId ?? get().ownerId;
         set({ ownerId, drafts: { ...get().drafts, [place]: draft } });
       },
 
       settle(place, sent) {
         const { text = '' } = get().drafts[place] ?? {};
         if (text.startsWith(sent.text)) get().write(place, text.slice(sent.text.length));
+      },
+
+      keepOnlyFor(userId) {
+        if (userId !== get().ownerId) set({ ownerId: undefined, drafts: {} });
       },
     }),
     {
@@ -45,11 +50,3 @@ export const useDraftStore = create<DraftState>()(
     },
   ),
 );
-
-// Drafts wait out an expired session, but go with a sign-out or another account.
-useAccountStore.subscribe(({ user, hasExpired }) => {
-  const areKept = user ? user.id === useDraftStore.getState().ownerId : hasExpired;
-  if (!areKept && useDraftStore.persist.hasHydrated()) {
-    useDraftStore.setState({ ownerId: undefined, drafts: {} });
-  }
-});

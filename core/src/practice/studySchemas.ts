@@ -51,6 +51,8 @@ export const studyOverviewSchema = userSchema
     usage: weeklyUsageSchema,
     /** The section of an unfinished Section Practice. */
     openSectionId: idSchema.nullable(),
+    /** The unfinished sets, which tell a device whether one that it holds has gone on elsewhere. */
+    openSets: z.array(z.object({ id: idSchema, answered: z.int() })),
     /** Counted no further than one page. */
     reviewsDue: z.int(),
     /** The syllabus in order, with the learner's latest attempts in each section. */

@@ -1,14 +1,20 @@
 import { SIGN_IN_CODE, type CodeSignIn, type IdentityProvider } from '@certspar/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { fetchProviders, redeemCode, requestCode } from '../../services/account';
 import { hasErrorCode } from '../../services/http';
 import { signInThrough } from '../../services/socialSignIn';
 import { useAccountStore } from '../../store/useAccountStore';
 import { useServerData } from '../useServerData';
+import { useMsUntil } from '../useTicker';
+
+const RESEND_MS = SIGN_IN_CODE.resendSeconds * 1_000;
 
 export function useCodeRequest() {
   return useMutation({
+    // A screen makes room only for a keyboard that opens after it does, and the code's is next.
+    onMutate: () => Keyboard.dismiss(),
     mutationFn: (email: string) =>
       requestCode(email).catch((error: unknown) => {
         // Someone who stepped back and asked again can still use the code that is on its way.
@@ -18,16 +24,10 @@ export function useCodeRequest() {
 }
 
 export function useCodeResend(email: string) {
-  const [secondsLeft, setSecondsLeft] = useState<number>(SIGN_IN_CODE.resendSeconds);
+  const [sentAt, setSentAt] = useState(() => performance.now());
   const { mutate, isPending, error } = useCodeRequest();
-
-  useEffect(() => {
-    if (secondsLeft === 0) return;
-    const timer = setTimeout(() => setSecondsLeft(secondsLeft - 1), 1_000);
-    return () => clearTimeout(timer);
-  }, [secondsLeft]);
-
-  const send = () => mutate(email, { onSuccess: () => setSecondsLeft(SIGN_IN_CODE.resendSeconds) });
+  const secondsLeft = Math.ceil(useMsUntil(sentAt + RESEND_MS, RESEND_MS, 500) / 1_000);
+  const send = () => mutate(email, { onSuccess: () => setSentAt(performance.now()) });
   return { secondsLeft, send, isPending, error };
 }
 

@@ -1,14 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { sendLeave } from '../../services/battles';
 import { liveBattleId, useBattleStore } from '../../store/battle/useBattleStore';
 import { roundVerdict } from '../../utils/battleWording';
+import { signalVerdict } from '../../utils/feedback';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSocketConnected } from '../useSocket';
-
-const { Success, Error: Failure } = NotificationFeedbackType;
 
 function useVerdictFeedback(): void {
   const { start, bout } = useBattleStore();
@@ -16,9 +13,7 @@ function useVerdictFeedback(): void {
   const words = answer === undefined ? null : roundVerdict(answer).label;
   const isRight = Boolean(answer?.correct);
   useEffect(() => {
-    if (!words) return;
-    void notificationAsync(isRight ? Success : Failure);
-    AccessibilityInfo.announceForAccessibility(words);
+    if (words) signalVerdict(isRight, words);
   }, [words, isRight]);
 }
 

@@ -1,19 +1,16 @@
 import type { BattleResult, BattleStart, InvitationList } from '@certspar/core';
 import { StackActions } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { navigationRef } from '../../navigation/ref';
+import { isShowing, navigationRef } from '../../navigation/ref';
 import { queryClient } from '../../services/queryClient';
 import { onSocketEvent } from '../../services/socket';
 import { liveBattleId, useBattleStore } from '../../store/battle/useBattleStore';
 import { useSearchStore } from '../../store/battle/useSearchStore';
+import { signalBattleStart } from '../../utils/feedback';
 import { toast } from '../../utils/toast';
 import { battleResultKey } from './useBattleResults';
-
-const isShowing = (...names: string[]) =>
-  names.includes(navigationRef.getCurrentRoute()?.name ?? '');
 
 /** One battle screen takes another's place, but goes on top of anything else, which stays as it was. */
 function show(name: 'BattleRoom' | 'BattleResult', params?: object) {
@@ -79,7 +76,7 @@ export function useBattleWatch(): void {
   useEffect(() => listen(), []);
 
   useEffect(() => {
-    if (liveId) void impactAsync(ImpactFeedbackStyle.Heavy);
+    if (liveId) signalBattleStart();
   }, [liveId]);
 
   // After a render, by which time the room has stopped guarding its exits.

@@ -1,19 +1,17 @@
 import type { Question } from '@certspar/core';
 import { randomUUID } from 'expo-crypto';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { Choice } from '../../store/practice/answers';
+import { signalVerdict } from '../../utils/feedback';
 import { toast } from '../../utils/toast';
 
 /** A phone left in a pocket should not read as thinking time. */
 const LONGEST_THOUGHT_MS = 600_000;
 
 function deliverVerdict({ correctIndex, choices }: Question, choiceIndex: number): void {
-  const { Success, Error: Failure } = NotificationFeedbackType;
   const isRight = choiceIndex === correctIndex;
-  notificationAsync(isRight ? Success : Failure).catch(() => {});
-  AccessibilityInfo.announceForAccessibility(
+  signalVerdict(
+    isRight,
     isRight ? 'Correct.' : `Not quite. The answer is ${choices[correctIndex]}.`,
   );
 }

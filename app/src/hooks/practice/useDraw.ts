@@ -5,7 +5,7 @@ import { fetchBankStatus } from '../../services/practice';
 import { useOnline } from '../useOnline';
 import type { Loadable } from '../useServerData';
 
-const POLL_MS = 700;
+const POLL_MS = { usual: 700, afterFault: 5_000 };
 
 export interface Draw<Drawn> extends Loadable<Drawn> {
   /** Set while the questions are being written, or when they could not be. */
@@ -24,7 +24,8 @@ export function useDraw<Drawn extends object>(
   const polled = useQuery({
     queryKey: ['bank', submittedAt],
     queryFn: awaited?.state === 'filling' ? () => fetchBankStatus(awaited, sectionId) : skipToken,
-    refetchInterval: ({ state }) => state.data?.state !== 'unavailable' && POLL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.state !== 'unavailable' && POLL_MS[state.error ? 'afterFault' : 'usual'],
   });
   const isOnline = useOnline();
   const isReady = polled.data?.state === 'ready';

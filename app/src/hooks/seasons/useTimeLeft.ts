@@ -1,15 +1,11 @@
 import type { Season } from '@certspar/core';
-import { useEffect, useState } from 'react';
 import { timeLeft } from '../../utils/seasonWording';
+import { useTicker } from '../useTicker';
 
 const TICK_MS = 10_000;
 
 /** A season's countdown in words, kept up to date. */
 export function useTimeLeft(season: Season | undefined): string | undefined {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useTicker(TICK_MS, Date.now);
   return season && timeLeft(Date.parse(season.endsAt) - now);
 }

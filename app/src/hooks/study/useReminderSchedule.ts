@@ -1,7 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { appParts } from '../../config/parts';
-import { navigationRef } from '../../navigation/ref';
+import { isShowing } from '../../navigation/ref';
+import { openWhenFree } from '../../navigation/waitingScreen';
 import { onComeback } from '../../services/connectivity';
 import { checkPermission, useReminderStore } from '../../store/study/useReminderStore';
 import { useAccountStore } from '../../store/useAccountStore';
@@ -10,8 +11,7 @@ import { reportReminderFault } from './useReminders';
 
 function openDailyQuestion(): void {
   // One that was left open may still show yesterday's answer.
-  const isOpen = navigationRef.getCurrentRoute()?.name === 'DailyQuestion';
-  navigationRef.dispatch(StackActions[isOpen ? 'replace' : 'push']('DailyQuestion'));
+  openWhenFree(StackActions[isShowing('DailyQuestion') ? 'replace' : 'push']('DailyQuestion'));
 }
 
 /** Keeps the reminder at the learner's time until they sign out, and opens what it is for. */

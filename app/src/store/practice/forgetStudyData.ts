@@ -1,3 +1,4 @@
+import { eraseDamagedValuesOf } from '../../services/deviceStorage';
 import { keepPack, usePackStore } from './usePackStore';
 import { eraseRecord } from './useStudyStore';
 
@@ -5,4 +6,5 @@ import { eraseRecord } from './useStudyStore';
 export async function forgetStudyData(userId: string): Promise<void> {
   await eraseRecord(userId);
   if (usePackStore.getState().pack?.ownerId === userId) await keepPack(null);
+  await eraseDamagedValuesOf(userId);
 }

@@ -1,6 +1,11 @@
-import { countsToLimit, type ReviewQuestion, type UnsentSet } from '@certspar/core';
+import {
+  countsToLimit,
+  type ReviewQuestion,
+  type StudyOverview,
+  type UnsentSet,
+} from '@certspar/core';
 import { stampNow } from './studyClock';
-import { changeRecord, recordOf, type HeldSet } from './useStudyStore';
+import { changeRecord, recordOf, type HeldSet, type StudyRecord } from './useStudyStore';
 
 const SETS_KEPT = { unfinished: 8, finished: 3 };
 
@@ -11,8 +16,29 @@ export function isUnfinished({ questions, answers }: HeldSet): boolean {
 /** The sets that starting Practice or Section Practice may lead back into, newest first. */
 export function resumableSets(sets: readonly HeldSet[], certId: string): HeldSet[] {
   return sets.filter(
-    (set) => set.certId === certId && countsToLimit(set.mode) && isUnfinished(set),
+    (set) =>
+      set.certId === certId && countsToLimit(set.mode) && isUnfinished(set) && !set.isOvertaken,
   );
+}
+
+/**
+ * The learner's sets, marking those that an overview shows to have gone on elsewhere. It speaks only
+ * for a set that has not changed since `before` it was asked for, and has nothing left to upload.
+ */
+export function markOvertaken(
+  { sets, outbox }: Pick<StudyRecord, 'sets' | 'outbox'>,
+  before: readonly HeldSet[],
+  { certId, openSets }: StudyOverview,
+): HeldSet[] {
+  const unsentIds = [
+    ...outbox.sessions.map(({ id }) => id),
+    ...outbox.attempts.map(({ sessionId }) => sessionId),
+  ];
+  const overtaken = resumableSets(before, certId).filter(({ id, answers }) => {
+    const open = openSets.find((set) => set.id === id);
+    return !unsentIds.includes(id) && (!open || open.answered > answers.length);
+  });
+  return sets.map((set) => (overtaken.includes(set) ? { ...set, isOvertaken: true } : set));
 }
 
 /** What a retry would ask. */

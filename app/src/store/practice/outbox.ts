@@ -3,9 +3,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { hasErrorCode } from '../../services/http';
 import { postAttempts, putVote } from '../../services/practice';
 import { sendCardMarks } from '../study/cards';
+import { markOvertaken } from './heldSets';
 import { followServerClock } from './studyClock';
 import {
   changeRecord,
+  isOutboxEmpty,
   recordOf,
   useStudyStore,
   type CastVote,
@@ -24,22 +26,22 @@ export function hasUnsentStudy(userId: string): boolean {
 
 /** Returns the ids that the server did not settle, which stay queued. */
 async function sendBatch(student: Student, attempts: MarkedAttempt[]): Promise<string[]> {
-  const { sessions } = recordOf(student.id).outbox;
+  const before = recordOf(student.id);
+  const { sessions } = before.outbox;
   const askedAt = Date.now();
   const batch = { certId: student.targetCertId, attempts, sessions };
   const { accepted, rejected, overview } = await postAttempts(student.id, batch);
   if (overview) followServerClock(overview.now, askedAt);
   const settled = new Set([...accepted, ...rejected.map(({ id }) => id)]);
 
-  const { outbox } = recordOf(student.id);
-  await changeRecord(student.id, {
-    overview,
-    outbox: {
-      ...outbox,
-      attempts: outbox.attempts.filter(({ id }) => !settled.has(id)),
-      sessions: outbox.sessions.filter((set) => !sessions.includes(set)),
-    },
-  });
+  const now = recordOf(student.id);
+  const outbox = {
+    ...now.outbox,
+    attempts: now.outbox.attempts.filter(({ id }) => !settled.has(id)),
+    sessions: now.outbox.sessions.filter((set) => !sessions.includes(set)),
+  };
+  const sets = overview ? markOvertaken({ ...now, outbox }, before.sets, overview) : now.sets;
+  await changeRecord(student.id, { overview, outbox, sets });
   return attempts.map(({ id }) => id).filter((id) => !settled.has(id));
 }
 
@@ -86,7 +88,7 @@ export function keepSending(student: Student): { sendNow(): void; stop(): void }
   let state: 'idle' | 'sending' | 'waiting' | 'stopped' = 'idle';
   let pauseMs = BACKOFF_MS.first;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const isEmpty = () => Object.values(recordOf(student.id).outbox).every(({ length }) => !length);
+  const isEmpty = () => isOutboxEmpty(recordOf(student.id));
 
   async function send() {
     state = 'sending';

@@ -1,6 +1,7 @@
 import { OFFLINE_PACK, type PackRequest } from '@certspar/core';
 import { fetchOverview, requestPack } from '../../services/practice';
-import { dropFromSets } from './heldSets';
+import { useAccountStore } from '../useAccountStore';
+import { dropFromSets, markOvertaken } from './heldSets';
 import { hasUnsentStudy, sendOutbox } from './outbox';
 import { followServerClock } from './studyClock';
 import { keepPack } from './usePackStore';
@@ -27,10 +28,13 @@ export async function refreshOverview(student: Student): Promise<void> {
     await sendOutbox(student);
     if (recordOf(id).overview?.certId === targetCertId) return;
   }
+  const before = recordOf(id).sets;
   const fresh = await askBetweenAnswers(id, () => fetchOverview(id, targetCertId));
-  if (!fresh) return;
+  // A slow reply about an earlier target would take the place of the present one's.
+  if (!fresh || useAccountStore.getState().user?.targetCertId !== targetCertId) return;
   followServerClock(fresh.reply.now, fresh.askedAt);
-  await changeRecord(id, { overview: fresh.reply });
+  const sets = markOvertaken(recordOf(id), before, fresh.reply);
+  await changeRecord(id, { overview: fresh.reply, sets });
 }
 
 export async function refreshPack(student: Student, options?: Pick<PackRequest, 'fillsEmptyBank'>) {

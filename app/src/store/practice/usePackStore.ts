@@ -25,10 +25,7 @@ interface PackState {
 }
 
 export const usePackStore = create<PackState>()(
-  persist((): PackState => ({ pack: null }), {
-    ...onDevice<PackState>('offline-pack', 1),
-    skipHydration: true,
-  }),
+  persist((): PackState => ({ pack: null }), onDevice<PackState>('offline-pack', 1)),
 );
 
 export const keepPack = (pack: HeldPack | null) => isStored(() => usePackStore.setState({ pack }));

@@ -35,6 +35,8 @@ export interface HeldSet {
   position: number;
   /** It is short because the week had no more to give. */
   endsAllowance?: boolean;
+  /** Another device has gone on with it, so only the server knows where it stands. */
+  isOvertaken?: boolean;
 }
 
 export interface CastVote extends Vote {
@@ -87,12 +89,23 @@ export const useStudyStore = create<StudyState>()(
   persist((): StudyState => ({ records: {}, clockOffsetMs: 0 }), {
     ...onDevice<StudyState>('study', 1),
     partialize: withoutBattleQuestions,
-    skipHydration: true,
   }),
 );
 
 export function recordOf(userId: string, state = useStudyStore.getState()): StudyRecord {
   return state.records[userId] ?? NO_RECORD;
+}
+
+export function isOutboxEmpty({ outbox }: StudyRecord): boolean {
+  return Object.values(outbox).every(({ length }) => length === 0);
+}
+
+/** Of the other accounts that have used this device, only those with something to upload are kept. */
+export function dropSettledRecords(signedInId: string): Promise<boolean> {
+  const kept = Object.entries(useStudyStore.getState().records).filter(
+    ([userId, record]) => userId === signedInId || !isOutboxEmpty(record),
+  );
+  return isStored(() => useStudyStore.setState({ records: Object.fromEntries(kept) }));
 }
 
 // A reply that was on its way must not bring a deleted account back.

@@ -20,10 +20,7 @@ interface TrialState {
 }
 
 export const useTrialStore = create<TrialState>()(
-  persist((): TrialState => ({ trial: null }), {
-    ...onDevice<TrialState>('trial', 1),
-    skipHydration: true,
-  }),
+  persist((): TrialState => ({ trial: null }), onDevice<TrialState>('trial', 1)),
 );
 
 const heldTrial = () => useTrialStore.getState().trial;

@@ -9,10 +9,7 @@ interface ReminderState {
 }
 
 export const useReminderStore = create<ReminderState>()(
-  persist((): ReminderState => ({ permission: null }), {
-    ...onDevice<ReminderState>('reminders', 1),
-    skipHydration: true,
-  }),
+  persist((): ReminderState => ({ permission: null }), onDevice<ReminderState>('reminders', 1)),
 );
 
 export async function askPermission(push: PushService): Promise<void> {
@@ -21,7 +18,6 @@ export async function askPermission(push: PushService): Promise<void> {
 
 /** Asks the first time. From then on it only follows the system's settings. */
 export async function checkPermission(push: PushService): Promise<void> {
-  if (!useReminderStore.persist.hasHydrated()) await useReminderStore.persist.rehydrate();
   if (useReminderStore.getState().permission === null) return askPermission(push);
   useReminderStore.setState({ permission: await push.permission() });
 }

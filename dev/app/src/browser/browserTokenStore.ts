@@ -1,10 +1,8 @@
 import type { TokenStore } from '@certspar/app/src/config/parts';
 
-const KEY = 'certspar.session';
-
 /** A browser has no keychain. */
 export const browserTokenStore: TokenStore = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (value) => localStorage.setItem(KEY, value),
-  clear: async () => localStorage.removeItem(KEY),
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  clear: async (key) => localStorage.removeItem(key),
 };

@@ -1,7 +1,6 @@
 import { navigationRef } from '@certspar/app/src/navigation/ref';
-import { useReminderStore } from '@certspar/app/src/store/study/useReminderStore';
 import { useAccountStore } from '@certspar/app/src/store/useAccountStore';
-import { MIKA, press, renderApp } from '@certspar/app/test/renderApp';
+import { MIKA, press, renderApp, signInAs } from '@certspar/app/test/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
@@ -24,10 +23,7 @@ const reminders = () => Object.values(system.scheduled);
 const expectReminderAt = (hour, minute) =>
   waitFor(() => expect(reminders()).toMatchObject([{ trigger: { type: 'daily', hour, minute } }]));
 
-beforeEach(() => {
-  system.reset(true);
-  useReminderStore.setState({ permission: null });
-});
+beforeEach(() => system.reset(true));
 
 it('asks after onboarding, follows the chosen time, and stops only at sign-out', async () => {
   await launch({ user: { ...MIKA, targetCertId: null } });
@@ -81,6 +77,13 @@ it('opens the Daily Question once for a tap that starts the app, and not at the 
   await screen.unmountAsync();
   await launch();
   expect(openScreens()).toEqual(['Tabs']);
+});
+
+it('opens the Daily Question after signing in, for a tap that found the session expired', async () => {
+  system.tap(1);
+  await launch({ user: null });
+  await signInAs(MIKA);
+  await waitFor(() => expect(openScreens()).toEqual(['Tabs', 'DailyQuestion']));
 });
 
 it('says that reminders are unavailable when no service is handed in', async () => {

@@ -1,5 +1,5 @@
 export const REMINDER = {
-  title: 'Today’s question is ready',
+  title: "Today's question is ready",
   body: 'It takes about a minute.',
   action: 'Answer now',
 };

@@ -184,7 +184,10 @@ describe('an unfinished set', () => {
     expect(pack.removedIds).toEqual([second.id]);
     expect(idsOf(pack.questions)).not.toContain(second.id);
 
+    const openSets = async () => (await learner.get(`/v1/home?certId=${certId}`)).body.openSets;
+    expect(await openSets()).toEqual([{ id: set.id, answered: 1 }]);
     await answer(learner, rest.slice(0, 3), { sessionId: set.id });
+    expect(await openSets()).toEqual([]);
     server.setNow('2027-01-18T12:00:00Z');
     expect((await start(learner, { certId })).body.id).not.toBe(set.id);
   });

@@ -7,7 +7,7 @@ import { UNANSWERED_IDS } from './practiceSessions';
 import { seenBits, type SeenBits } from './seenQuestions';
 import { attemptCount, weeklyUsage } from './usage';
 
-const MOST_OPEN_SETS = 20;
+export const MOST_OPEN_SETS = 20;
 
 export interface OpenSet {
   id: string;

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
 import { bankVersionOf } from '../fragments';
+import { MOST_OPEN_SETS } from './drawFacts';
 import { attemptCount, weeklyUsage } from './usage';
 
 /** All of Home in one statement, each part of which reads a bounded number of rows. */
@@ -24,6 +25,15 @@ export async function findStudyOverview(db: Db, userId: string, certId: string, 
        where user_id = users.id and cert_id = cert.id and finished_at is null
          and section_id is not null
        order by started_at desc limit 1) as open_section_id,
+      (select coalesce(json_agg(open), '[]') from (
+         select id,
+           (select count(*) from unnest(question_ids) asked (id), lateral (
+              select from attempts
+              where user_id = session.user_id and question_id = asked.id and session_id = session.id
+              limit 1) first) as answered
+         from practice_sessions session
+         where user_id = users.id and cert_id = cert.id and finished_at is null
+         order by started_at desc limit ${sql.lit(MOST_OPEN_SETS)}) open) as open_sets,
       (select count(*) from (
          select from review_items
          where user_id = users.id and cert_id = cert.id and due_on <= today

@@ -1,13 +1,12 @@
 import { ASK_AI } from '@certspar/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { MIKA, press, renderApp } from '../../test/renderApp';
-import { installParts } from '../config/parts';
-import { phoneParts } from '../config/phoneParts';
-import { streamAnswer } from '../services/askAi';
-
-jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+import { installParts } from '../../src/config/parts';
+import { phoneParts } from '../../src/config/phoneParts';
+import { streamAnswer } from '../../src/services/askAi';
+import { MIKA, press, renderApp, type } from '../renderApp';
+import { GLOSSARY, studyReplies } from '../study';
 
 const ID = '22222222-2222-4222-8222-222222222222';
 
@@ -39,34 +38,22 @@ it('draws an answer that comes in broken characters, after renewing a stale toke
       'POST /v1/auth/refresh': { accessToken: 'fresh', refreshToken: 'next' },
     },
   });
-  const box = await screen.findByLabelText('Ask about this question');
-  await act(async () => fireEvent.changeText(box, exchange.text));
+  await type('Ask about this question', exchange.text);
   await press('Send');
   expect(await screen.findByText('要点')).toHaveStyle({ fontWeight: 'bold' });
-  expect(screen.getByText(/used today’s 20 questions/)).toBeOnTheScreen();
+  expect(screen.getByText(/used today's 20 questions/)).toBeOnTheScreen();
   expect(fetch.mock.lastCall[1].headers.Authorization).toBe('Bearer fresh');
 });
 
 it('flips a card, and marks it unknown at a swipe to the left', async () => {
-  const items = [{ id: ID, term: 'ARP', definition: 'Finds a MAC address.' }];
-  const { calls } = await renderApp({
-    at: ['Flashcards'],
-    replies: {
-      [`GET /v1/certifications/${MIKA.targetCertId}/glossary`]: {
-        state: 'ready',
-        message: null,
-        items,
-      },
-      'POST /v1/flashcard-marks': { items: [] },
-    },
-  });
+  const { calls } = await renderApp({ at: ['Flashcards'], replies: studyReplies() });
   await press(/ARP/);
   expect(screen.getByText('Finds a MAC address.')).toBeOnTheScreen();
   await act(async () => fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: -120 }]));
   expect(await screen.findByText('You knew 0 of 1')).toBeOnTheScreen();
   await waitFor(() =>
     expect(calls.flatMap(({ body }) => body?.marks ?? [])).toMatchObject([
-      { termId: ID, known: false },
+      { termId: GLOSSARY.items[0].id, known: false },
     ]),
   );
 });

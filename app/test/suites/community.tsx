@@ -1,35 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { fakeSocket } from '../../test/fakeSocket';
-import { MIKA, press, renderApp } from '../../test/renderApp';
-import { useAccountStore } from '../store/useAccountStore';
-import { useDraftStore } from '../store/useDraftStore';
-
-const mockResize = jest.fn();
-jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => {
-  const saved = { uri: 'file:///small.jpg', width: 1_200, height: 1_600, base64: '/9j/' };
-  const renderAsync = async () => ({ saveAsync: async () => saved });
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => ({ resize: mockResize, renderAsync }) },
-  };
-});
+import { useDraftStore } from '../../src/store/useDraftStore';
+import { fakeServer, refusal } from '../fakeServer';
+import { fakeSocket } from '../fakeSocket';
+import { MIKA, press, renderApp, signInAs, type } from '../renderApp';
 
 const NOOR = { id: 'noor', displayName: 'Noor', avatarUrl: null };
 const pageOf = (...items) => ({ items, nextCursor: null });
-const type = async (label, text) => {
-  const box = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(box, text));
-};
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  useDraftStore.setState({ drafts: {} });
-});
 
 describe('the timeline', () => {
   it.each([
@@ -79,7 +57,7 @@ describe('a new post', () => {
     await screen.findByLabelText('Remove photo');
 
     const [bytes, sent] = await post(calls);
-    expect(mockResize).toHaveBeenCalledWith({ height: 1_600 });
+    expect(ImageManipulator.manipulate().resize).toHaveBeenCalledWith({ height: 1_600 });
     expect([...new Uint8Array(bytes)]).toEqual([0xff, 0xd8, 0xff]);
     expect(sent).toMatchObject({ text: 'My desk', imageId: 'image' });
   });
@@ -159,13 +137,15 @@ it('takes a name of 2 to 20 code points', async () => {
   expect(saves).toMatchObject([{ body: { displayName: '𠮷'.repeat(20) } }]);
 });
 
-it('keeps a draft through an expired session, but not for another account', () => {
-  useAccountStore.setState({ user: MIKA });
-  useDraftStore.getState().write('here', 'Private');
-  useAccountStore.setState({ user: null, hasExpired: true });
-  useAccountStore.setState({ user: MIKA, hasExpired: false });
+it('keeps a draft through an expired session, but not for another account', async () => {
+  useDraftStore.setState({ ownerId: MIKA.id, drafts: { here: { text: 'Private' } } });
+  const no = refusal(401, 'unauthorized');
+  await renderApp({ replies: { 'GET /v1/me': no, 'POST /v1/auth/refresh': no } });
+  await screen.findByText(/Please sign in again/);
+  fakeServer({});
+  await signInAs(MIKA);
   expect(useDraftStore.getState().drafts.here.text).toBe('Private');
 
-  useAccountStore.setState({ user: { ...MIKA, ...NOOR } });
+  await signInAs({ ...MIKA, ...NOOR });
   expect(useDraftStore.getState().drafts).toEqual({});
 });

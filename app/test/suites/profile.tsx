@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { refusal } from '../../test/fakeServer';
-import { press, renderApp } from '../../test/renderApp';
-import { BillingError } from '../services/billing';
+import { BillingError } from '../../src/services/billing';
+import { refusal } from '../fakeServer';
+import { press, renderApp } from '../renderApp';
 
 const FREE = { plan: 'free', planInterval: null, trialEndsAt: null, subscription: null };
 const STANDARD = { ...FREE, plan: 'standard', planInterval: 'month' };
@@ -59,6 +59,9 @@ describe('Plans', () => {
     };
     const { calls } = await openPlans({ parts: store(), replies });
     await press('Start 7-day free trial');
+    for (const url of ['null', 'https://store.test.example']) {
+      await fromCheckout('message', { url, data: 'forged' });
+    }
     await fromCheckout('message', { url: CHECKOUT_URL, data: 'r-1' });
     await screen.findByText(/we couldn't confirm it yet/);
     expect(screen.queryByRole('button', { name: /trial|Subscribe/ })).toBeNull();

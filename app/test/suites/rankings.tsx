@@ -1,8 +1,8 @@
 import { seasonAt, seasonBefore } from '@certspar/core';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { MIKA, press, renderApp } from '../../test/renderApp';
-import { ratingLine } from '../utils/ratingLine';
-import { timeLeft } from '../utils/seasonWording';
+import { ratingLine } from '../../src/utils/ratingLine';
+import { timeLeft } from '../../src/utils/seasonWording';
+import { MIKA, press, renderApp } from '../renderApp';
 
 const ROUTE = `GET /v1/certifications/${MIKA.targetCertId}/rankings`;
 const EMPTY = {

@@ -1,7 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fakeSocket } from '../../test/fakeSocket';
-import { MIKA, press, renderApp } from '../../test/renderApp';
+import { Modal, Platform } from 'react-native';
+import { fakeSocket } from '../fakeSocket';
+import { goBack, openLink } from '../phone';
+import { MIKA, press, renderApp, shownScreen } from '../renderApp';
 
 const LOBBY = ['Tabs', { screen: 'BattleTab' }];
 const battleId = 'battle-1';
@@ -25,6 +27,8 @@ const PROGRESS = {
   forfeitInMs: [null, null],
   reveal: null,
 };
+const ENDING = { state: 'finished', winner: 0, reason: 'left', disrupted: true };
+const RESULT = { ...START, ...ENDING, scores: [0, 0], rounds: [], ratings: null };
 
 const hear = (event, payload) => act(async () => void fakeSocket.emit(event, payload));
 const sent = (name) =>
@@ -89,10 +93,25 @@ it('sends a tap made offline once it can, but never for the next question', asyn
   ]);
 });
 
+it('asks before going back forfeits, and holds a link until the battle is over', async () => {
+  await renderApp();
+  await hear('battle:start', START);
+  await hear('battle:progress', PROGRESS);
+  await openLink('plans');
+  await goBack();
+  expect(screen.UNSAFE_getByType(Modal).props).toMatchObject({
+    visible: true,
+    animationType: Platform.select({ ios: 'none', android: 'fade' }),
+  });
+  expect(shownScreen()).toBe('BattleRoom');
+  await hear('battle:end', RESULT);
+  await waitFor(() => expect(shownScreen()).toBe('Plans'));
+  await goBack();
+  expect(shownScreen()).toBe('BattleResult');
+});
+
 it('finds the result of a battle that ended on another device, and says why it is unrated', async () => {
-  const result = { ...START, scores: [0, 0], rounds: [], ratings: null, disrupted: true };
-  const ending = { state: 'finished', winner: 0, reason: 'left' };
-  await renderApp({ replies: { [`GET /v1/battles/${battleId}`]: { ...result, ...ending } } });
+  await renderApp({ replies: { [`GET /v1/battles/${battleId}`]: RESULT } });
   await hear('battle:start', START);
   await hear('battle:replaced', { battleId });
   fakeSocket.emitWithAck.mockResolvedValue({ ok: true, battleId: null });

@@ -1,16 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { refusal } from '../../test/fakeServer';
-import { MIKA, press, renderApp } from '../../test/renderApp';
-import { overview, pack, QUESTION, receiptFor, SET, studyReplies } from '../../test/study';
-import { forgetStudyData } from '../store/practice/forgetStudyData';
-import { useAccountStore } from '../store/useAccountStore';
-
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => {}),
-}));
+import { forgetStudyData } from '../../src/store/practice/forgetStudyData';
+import { holdSet } from '../../src/store/practice/heldSets';
+import { refreshOverview } from '../../src/store/practice/refresh';
+import { recordOf } from '../../src/store/practice/useStudyStore';
+import { useAccountStore } from '../../src/store/useAccountStore';
+import { fakeServer, refusal } from '../fakeServer';
+import { openLink } from '../phone';
+import { MIKA, press, renderApp } from '../renderApp';
+import { overview, pack, QUESTION, receiptFor, SET, studyReplies } from '../study';
 
 const START = 'POST /v1/practice-sessions';
 const FILLING = { certId: SET.certId, state: 'filling', published: 3, needed: 10, message: null };
@@ -85,6 +84,36 @@ describe('a question', () => {
   it('shows a limit that only the server knew of', async () => {
     await renderApp({ at: ['Practice'], replies: { [START]: refusal(403, 'practice_limit') } });
     expect(await screen.findByText('Weekly limit reached')).toBeOnTheScreen();
+  });
+});
+
+describe('an unfinished set', () => {
+  const held = { ...SET, sessionId: SET.id, position: 0 };
+  const withAnswers = (answered) => [{ id: SET.id, answered }];
+
+  it.each([
+    ['resumes on the device while the server agrees', withAnswers(0), 0],
+    ['is asked for again once another device has gone on with it', withAnswers(1), 1],
+    ['does not resume once another device has finished it', [], 1],
+  ])('%s', async (_, openSets, starts) => {
+    holdSet(MIKA.id, held);
+    const replies = { ...studyReplies(), 'GET /v1/home': overview({ openSets }) };
+    const { calls } = await renderApp({ replies });
+    await screen.findByText('Weekly practice');
+    await openLink('practice');
+    await screen.findByText('62');
+    expect(calls.filter(({ route }) => route === START)).toHaveLength(starts);
+  });
+
+  it('is not judged by an overview from before it, nor Home by one of an earlier target', async () => {
+    await renderApp({ online: false });
+    fakeServer({ 'GET /v1/home': ({ params }) => overview(params) });
+    const asking = refreshOverview(MIKA);
+    holdSet(MIKA.id, held);
+    await asking;
+    await refreshOverview({ ...MIKA, targetCertId: 'cisco-ccna' });
+    expect(recordOf(MIKA.id).sets).toEqual([held]);
+    expect(recordOf(MIKA.id).overview.certId).toBe(MIKA.targetCertId);
   });
 });
 

@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { refusal } from '../../test/fakeServer';
-import { MIKA, press, renderApp } from '../../test/renderApp';
+import { Keyboard, Platform } from 'react-native';
+import { phoneParts } from '../../src/config/phoneParts';
+import { memoryTokenStore, refusal } from '../fakeServer';
+import { launchApp, MIKA, press, renderApp } from '../renderApp';
 
 const NEWCOMER = { ...MIKA, targetCertId: null, targetCertName: null };
 const CCNA = {
@@ -13,6 +14,11 @@ const CCNA = {
   syllabusVersion: 'v1.1',
 };
 const catalog = (...items) => ({ 'GET /v1/certifications': { items, nextCursor: null } });
+
+it('says so when it was built without the address of a server', async () => {
+  launchApp({ tokenStore: memoryTokenStore(), parts: { apiUrl: phoneParts.apiUrl } });
+  expect(await screen.findByText(/Set EXPO_PUBLIC_API_URL/)).toBeOnTheScreen();
+});
 
 describe('Welcome', () => {
   it.each([
@@ -32,9 +38,20 @@ describe('Sign in', () => {
     await press('Send code');
     expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('E-mail'), 'mika@example.com');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await press('Send code');
     expect(await screen.findByText(/Can't reach Certspar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('mika@example.com');
+    expect(dismiss).toHaveBeenCalled();
+  });
+
+  it('counts the time spent in the mail app towards a new code', async () => {
+    await renderApp({ user: null, at: ['SignInCode', { email: MIKA.email }] });
+    await screen.findByText(/Send again in/);
+    const realNow = performance.now.bind(performance);
+    performance.now = () => realNow() + 60_000;
+    const offer = await screen.findByText('Send again').finally(() => (performance.now = realNow));
+    expect(offer).toBeEnabled();
   });
 
   it('opens by itself when the session cannot be renewed', async () => {
@@ -53,6 +70,15 @@ describe('Onboarding', () => {
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
     await press('Done');
   }
+
+  it('opens the picker no earlier than today', async () => {
+    await renderApp({ user: { ...NEWCOMER, examDate: '2020-01-01' } });
+    await press(/^Exam date/);
+    const { value, minimumDate } =
+      DateTimePickerAndroid.open.mock.lastCall?.[0] ??
+      screen.UNSAFE_getByType('DateTimePicker').props;
+    expect(value).toEqual(minimumDate);
+  });
 
   it('needs a certification and refuses a past exam date', async () => {
     const { calls } = await renderApp({
