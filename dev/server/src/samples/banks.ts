@@ -2,9 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '@certspar/server/context';
 import { listActiveBanks } from '@certspar/server/db/queries/questions/banks';
 import { growBank } from '@certspar/server/services/banks/demand';
+import { placeOrders } from '@certspar/server/services/banks/orders';
 import { requireStanding } from '@certspar/server/services/banks/status';
 
 const FULL_SIZE = 60;
+/** Some of a full bank is kept for battles. */
+const PRACTICE_SIZE = 50;
 const WAIT = { looks: 100, everyMs: 200 };
 
 /** The certifications for which the stand-in has the most questions. */
@@ -33,12 +36,15 @@ export async function seedBanks(context: Context): Promise<void> {
   await Promise.all(unfilled.map((certId) => growBank(context, certId, FULL_SIZE)));
 }
 
-/** On a first start, waits for a sample bank that is still filling. */
-export async function awaitSampleBank({ db }: Context, certId: string): Promise<void> {
+/** On a first start, puts a sample bank that is still filling ahead of the others, and waits. */
+export async function awaitSampleBank(context: Context, certId: string): Promise<void> {
   if (!FULLEST_BANKS.includes(certId)) return;
+  const fill = { certId, kind: 'questions' } as const;
+  const hurry = { ...fill, target: FULL_SIZE, wait: { needed: PRACTICE_SIZE } };
   for (let look = 0; look < WAIT.looks; look++) {
-    const { state, activeCount } = await requireStanding(db, { certId, kind: 'questions' });
+    const { state, activeCount } = await requireStanding(context.db, fill);
     if (state !== 'running' || activeCount >= FULL_SIZE) return;
+    if (look === 0) await placeOrders(context, [hurry]);
     await sleep(WAIT.everyMs);
   }
 }
