@@ -1,4 +1,4 @@
-import { isoWeekOf, type LocalDate } from '../common/dates';
+import { isoWeekOf, mondayOf, shiftDate, type LocalDate } from '../common/dates';
 import { countsToLimit } from './allowance';
 import type { Attempt } from './attemptSchemas';
 import type { DeviceSet } from './setSchemas';
@@ -25,7 +25,10 @@ export function projectOverview(
   today: LocalDate,
 ): StudyOverview {
   const isoWeek = isoWeekOf(today);
-  const isThisWeek = (date: LocalDate | null) => date !== null && isoWeekOf(date) === isoWeek;
+  // This runs at every tap over the whole outbox, so it does no date arithmetic for each answer.
+  const monday = mondayOf(today);
+  const sunday = shiftDate(monday, 6);
+  const isThisWeek = (date: LocalDate | null) => date !== null && date >= monday && date <= sunday;
   const known = overview.usage.isoWeek === isoWeek ? overview.usage : undefined;
   const charged = unsent.attempts.filter(
     ({ mode, answeredOn }) => countsToLimit(mode) && isThisWeek(answeredOn),
@@ -33,7 +36,7 @@ export function projectOverview(
   const sectionSets = unsent.sessions.filter(
     ({ sectionId, drawnOn }) => sectionId !== null && isThisWeek(drawnOn),
   );
-  const dates = unsent.attempts.map(({ answeredOn }) => answeredOn);
+  const dates = [...new Set(unsent.attempts.map(({ answeredOn }) => answeredOn))];
   const unsentDaily = unsent.attempts.find(
     ({ mode, certId, answeredOn }) =>
       mode === 'daily' && certId === overview.certId && answeredOn === today,
