@@ -40,7 +40,7 @@ export default function ListRow(props: Props) {
           </AppText>
         )}
       </Stack>
-      {trailing ?? (onPress && <Icon name="chevron-forward" tone="faint" />)}
+      {trailing ?? (onPress && !isCrowded && <Icon name="chevron-forward" tone="faint" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -27,5 +27,6 @@ export default function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  gutters: { alignSelf: 'stretch', paddingHorizontal: theme.space.lg },
+  // It lies over the top bar, whose buttons must go on working.
+  gutters: { pointerEvents: 'none', alignSelf: 'stretch', paddingHorizontal: theme.space.lg },
 });

@@ -1,5 +1,6 @@
 import type { Rankings, SeasonChoice } from '@certspar/core';
 import { StyleSheet } from 'react-native';
+import { useRoom } from '../../hooks/useRoom';
 import { deviationNote } from '../../utils/seasonWording';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -16,10 +17,12 @@ interface Props {
 
 export default function StandingCard({ rankings, season }: Props) {
   const deviation = rankings.me?.deviation?.toFixed(1);
+  const { isCrowded } = useRoom();
+  const Layout = isCrowded ? Stack : Row;
   return (
     <Card>
-      <Row gap="lg" align="stretch">
-        <Stack justify="space-between" style={styles.score}>
+      <Layout gap="lg" align="stretch">
+        <Stack justify="space-between" style={!isCrowded && styles.score}>
           <Figure
             label="Deviation score"
             value={deviation ?? '—'}
@@ -31,10 +34,10 @@ export default function StandingCard({ rankings, season }: Props) {
           </AppText>
         </Stack>
         <Rule />
-        <Stack gap="sm" justify="space-between" style={styles.figures}>
+        <Stack gap="sm" justify="space-between" style={!isCrowded && styles.figures}>
           <StandingFigures rankings={rankings} season={season} />
         </Stack>
-      </Row>
+      </Layout>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { accuracyOf, answersUntilDiagnosis, DIAGNOSIS, type SectionScore } from '@certspar/core';
+import { useRoom } from '../../hooks/useRoom';
 import { sectionToWorkOn } from '../../utils/sectionToWorkOn';
 import { accuracyHue, percentOf } from '../../utils/studyWording';
 import { counted } from '../../utils/wording';
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export default function WeakestSectionCard({ sections }: Props) {
+  const { isCrowded } = useRoom();
   const weakest = sectionToWorkOn(sections);
   const answered = sections.reduce((sum, section) => sum + section.answered, 0);
 
@@ -30,11 +32,12 @@ export default function WeakestSectionCard({ sections }: Props) {
     );
   }
 
+  const Layout = isCrowded ? Stack : Row;
   const share = accuracyOf(weakest);
   return (
     <Card>
-      <Row gap="md">
-        <Stack gap="xs" grow>
+      <Layout gap="md">
+        <Stack gap="xs" grow={!isCrowded}>
           <AppText variant="label">Weakest section</AppText>
           <AppText variant="question" role="heading">
             {weakest.name}
@@ -46,7 +49,7 @@ export default function WeakestSectionCard({ sections }: Props) {
         <AppText variant="figureLarge" tone={accuracyHue(share)}>
           {percentOf(share)}%
         </AppText>
-      </Row>
+      </Layout>
     </Card>
   );
 }
