@@ -1,13 +1,13 @@
-import OpenAI from 'openai';
+import { onFirstUse } from '../common/onFirstUse';
 import type { LanguageModel, ModelRequest } from './model';
 import type { ModelSettings } from './settings';
 import { Deadline } from './transport/deadline';
 import { ReplyReader } from './transport/replyReader';
 import { withRetries } from './transport/retries';
 
-/** A client for any server that speaks the chat-completions protocol. */
-export function connectModel(settings: ModelSettings): LanguageModel {
-  const client = new OpenAI({
+async function openClient(settings: ModelSettings) {
+  const { OpenAI } = await import('openai');
+  return new OpenAI({
     baseURL: settings.AI_BASE_URL,
     // The package insists on a key, and takes what is left unsaid from OPENAI_ variables.
     apiKey: settings.AI_API_KEY ?? 'unsent',
@@ -18,6 +18,11 @@ export function connectModel(settings: ModelSettings): LanguageModel {
     maxRetries: 0,
     logLevel: 'off',
   });
+}
+
+/** A client for any server that speaks the chat-completions protocol. */
+export function connectModel(settings: ModelSettings): LanguageModel {
+  const sharedClient = onFirstUse(() => openClient(settings));
 
   function bodyOf({ messages, maxTokens, format, asSolver }: ModelRequest) {
     return {
@@ -32,6 +37,7 @@ export function connectModel(settings: ModelSettings): LanguageModel {
 
   return {
     async complete(request) {
+      const client = await sharedClient();
       const body = bodyOf(request);
       const reply = new ReplyReader(body.model);
       const deadline = new Deadline(settings.AI_TIMEOUT_SECONDS, request.signal);
@@ -49,6 +55,7 @@ export function connectModel(settings: ModelSettings): LanguageModel {
     },
 
     async *stream(request) {
+      const client = await sharedClient();
       const streaming = { stream: true, stream_options: { include_usage: true } } as const;
       const body = { ...bodyOf(request), ...streaming };
       const reply = new ReplyReader(body.model);

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { onFirstUse } from '../common/onFirstUse';
 import type { Settings } from '../settings';
 
 export interface Letter {
@@ -17,15 +17,18 @@ const WAIT_MS = 8_000;
 const BAD_ADDRESS_CODES = [501, 550, 551, 553];
 
 export function connectMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = createTransport({
-    url: settings.SMTP_URL,
-    connectionTimeout: WAIT_MS,
-    greetingTimeout: WAIT_MS,
-    socketTimeout: WAIT_MS,
+  const transport = onFirstUse(async () => {
+    const { createTransport } = await import('nodemailer');
+    return createTransport({
+      url: settings.SMTP_URL,
+      connectionTimeout: WAIT_MS,
+      greetingTimeout: WAIT_MS,
+      socketTimeout: WAIT_MS,
+    });
   });
   return {
     async send(letter) {
-      await transport.sendMail({ from: settings.MAIL_FROM, ...letter });
+      await (await transport()).sendMail({ from: settings.MAIL_FROM, ...letter });
     },
   };
 }

@@ -1,13 +1,17 @@
-import { APIError } from 'openai';
+import type { APIError } from 'openai';
 import { ModelFailure } from '../model';
 
 const DENIED = [401, 402, 403, 404];
 const PASSING = [408, 409, 429];
 
+/** The status and headers of the reply that an error of the package stands for, if any. */
+export const replyBehind = (error: unknown): Partial<APIError> =>
+  error instanceof Error ? error : {};
+
 export function toModelFailure(error: unknown): ModelFailure {
   if (error instanceof ModelFailure) return error;
   const message = error instanceof Error ? error.message : String(error);
-  const status: number | undefined = error instanceof APIError ? error.status : undefined;
+  const { status } = replyBehind(error);
   if (status === undefined || status >= 500 || PASSING.includes(status)) {
     return new ModelFailure('unreachable', message);
   }

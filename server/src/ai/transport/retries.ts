@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { APIError } from 'openai';
-import { toModelFailure } from './failures';
+import { replyBehind, toModelFailure } from './failures';
 
 const WAITS_MS = [250, 750];
 const LONGEST_WAIT_MS = 5_000;
@@ -26,7 +25,7 @@ export async function withRetries<Reply>(
       return await send();
     } catch (error) {
       if (toModelFailure(error).kind !== 'unreachable') throw error;
-      const headers = error instanceof APIError ? error.headers : undefined;
+      const { headers } = replyBehind(error);
       await sleep(retryWaitMs(headers, usualMs), undefined, { signal });
     }
   }

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { IdentityProvider, SocialSignIn } from '@certspar/core';
-import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import type { JWTPayload, JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import { Refusal } from '../../errors';
 
@@ -10,6 +10,7 @@ const discoverySchema = z.object({ jwks_uri: z.url() });
 const keysByIssuer = new Map<string, JWTVerifyGetKey>();
 
 async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
+  const { createRemoteJWKSet } = await import('jose');
   const address = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
   const reply = await fetch(address, { signal: AbortSignal.timeout(DISCOVERY_LIMIT_MS) });
   const keys = createRemoteJWKSet(new URL(discoverySchema.parse(await reply.json()).jwks_uri));
@@ -22,6 +23,7 @@ export async function verifyIdToken(
   { issuer, clientId, name }: IdentityProvider,
   { idToken, nonce }: SocialSignIn,
 ): Promise<JWTPayload & { sub: string }> {
+  const { errors, jwtVerify } = await import('jose');
   try {
     const keys = keysByIssuer.get(issuer) ?? (await discoverKeys(issuer));
     const rules = { issuer, audience: clientId, maxTokenAge: '10 minutes', clockTolerance: 60 };

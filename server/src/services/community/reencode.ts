@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import sharp, { type ResizeOptions } from 'sharp';
+import type { ResizeOptions } from 'sharp';
 import { Refusal } from '../../errors';
 
 export const UPLOAD_LIMIT_BYTES = 40 * 1024 * 1024;
@@ -28,6 +28,7 @@ export async function reencode(upload: Buffer, size: ResizeOptions) {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) throw notAPhoto();
   const refuse = () => Promise.reject(notAPhoto());
 
+  const { default: sharp } = await import('sharp');
   // Some phones write JPEGs that raise harmless warnings.
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
   const { format, isProgressive, width, height } = await image.metadata().catch(refuse);
