@@ -3,9 +3,10 @@ import type { EventReply } from '@certspar/core';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import { batched } from '../db/batched';
 import { notFound, rateLimited, unauthorized } from '../errors';
 import { toRefusal } from '../refusals';
-import { bearerToken, identify } from '../services/accounts/sessions';
+import { bearerToken, identifyAll } from '../services/accounts/sessions';
 
 interface SocketData {
   userId: string;
@@ -30,6 +31,7 @@ type SocketListener = (socket: LearnerSocket, reason?: string) => Promise<void> 
 /** Frequent enough to notice a silent player well inside a battle's forfeit time. */
 export const HEARTBEAT = { pingInterval: 2_000, pingTimeout: 3_000 } as const;
 const EVENT_LIMIT_BYTES = 32 * 1024;
+const HANDSHAKES = { gatherMs: 50 };
 
 /** This instance's sockets. Only signed-in learners connect, and every event is checked here. */
 export class SocketHub {
@@ -40,6 +42,11 @@ export class SocketHub {
   private readonly disconnectListeners: SocketListener[] = [];
   private readonly sentThisMinute = new Map<string, number>();
   private readonly minuteTimer = setInterval(() => this.sentThisMinute.clear(), 60_000).unref();
+  // When another instance goes, all its learners arrive here at once.
+  private readonly identify = batched(
+    (tokens: string[]) => identifyAll(this.context, tokens),
+    HANDSHAKES,
+  );
 
   constructor(
     httpServer: HttpServer,
@@ -105,9 +112,9 @@ export class SocketHub {
   private async admit(socket: LearnerSocket, handshakeMs: number): Promise<void> {
     const { headers, auth } = socket.handshake;
     const token: unknown = auth.token ?? bearerToken(headers.authorization);
-    const session = typeof token === 'string' && (await identify(this.context, token));
+    const session = typeof token === 'string' && (await this.identify(token));
     if (!session) throw unauthorized();
-    socket.data = { userId: session.learner.id, sessionId: session.id, handshakeMs };
+    socket.data = { handshakeMs, ...session };
   }
 
   private welcome(socket: LearnerSocket): void {

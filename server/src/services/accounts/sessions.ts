@@ -10,6 +10,7 @@ import {
   deleteExpiredTokens,
   deleteSessionTokens,
   findRefreshToken,
+  findSessions,
   findTokenHolder,
   insertTokens,
   listOpenSessionIds,
@@ -67,6 +68,11 @@ export async function identify({ db, clock }: DataContext, accessToken: string |
   if (!holder) return undefined;
   const { sessionId, ...learner } = holder;
   return { id: sessionId, learner: withCurrentPlan(learner, clock.now()) };
+}
+
+/** The same for many tokens at once, without their learners. */
+export function identifyAll({ db }: DataContext, accessTokens: string[]) {
+  return findSessions(db, accessTokens.map(hashOf));
 }
 
 /** Runs `change` on the token's session, which no other refresh or sign-out can touch meanwhile. */

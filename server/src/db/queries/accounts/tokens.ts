@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
 import type { AccountTables, Learner } from '../../tables/accounts';
+import { givenRows } from '../fragments';
 
 type StoredToken = AccountTables['authTokens'];
 export type SessionStep = Pick<StoredToken, 'userId' | 'sessionId' | 'generation'>;
@@ -9,6 +10,8 @@ export async function insertTokens(db: Db, tokens: StoredToken[]): Promise<void>
   await db.insertInto('authTokens').values(tokens).execute();
 }
 
+const GRANTS_ACCESS = sql`kind = 'access' and expires_at > now()`;
+
 // Every call makes this query, so it skips the query builder.
 export async function findTokenHolder(db: Db, accessHash: Buffer) {
   const { rows } = await sql<Learner & { sessionId: string }>`
@@ -16,8 +19,17 @@ export async function findTokenHolder(db: Db, accessHash: Buffer) {
            trial_ends_at, target_cert_id, exam_date, reminder_time, timezone, streak,
            last_study_date, freeze_used_week, created_at, session_id
     from auth_tokens join users on users.id = user_id
-    where hash = ${accessHash} and kind = 'access' and expires_at > now()`.execute(db);
+    where hash = ${accessHash} and ${GRANTS_ACCESS}`.execute(db);
   return rows[0];
+}
+
+export async function findSessions(db: Db, accessHashes: Buffer[]) {
+  const hashes = accessHashes.map((hash) => ({ hex: hash.toString('hex') }));
+  const { rows } = await sql<{ session: Omit<SessionStep, 'generation'> | null }>`
+    select (select json_build_object('userId', user_id, 'sessionId', session_id) from auth_tokens
+            where hash = decode(hex, 'hex') and ${GRANTS_ACCESS}) as session
+    from ${givenRows(hashes, 'hex text')} order by ordinality`.execute(db);
+  return rows.map(({ session }) => session);
 }
 
 export function findRefreshToken(db: Db, hash: Buffer): Promise<SessionStep | undefined> {

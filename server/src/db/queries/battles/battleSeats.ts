@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../connection';
 import { hasBlocked, personOf } from '../community/people';
-import { givenRows } from '../fragments';
+import { givenRows, opaqueList } from '../fragments';
 
 interface Queue {
   certId: string;
@@ -115,7 +115,7 @@ export async function findSeats(db: Db, userIds: string[]) {
              where (cert_id, kind) = (seat.cert_id, seat.kind) and battle_id is null
                and user_id <> seat.user_id
            ) as has_company
-    from battle_seats seat where user_id = any (${userIds})`.execute(db);
+    from battle_seats seat where user_id = any (${opaqueList(userIds)})`.execute(db);
   return rows;
 }
 

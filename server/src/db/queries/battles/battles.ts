@@ -6,7 +6,7 @@ import {
 } from '@certspar/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../connection';
-import { givenRows } from '../fragments';
+import { givenRows, opaqueList } from '../fragments';
 import { liveRowOf } from './liveBattles';
 
 /** A battle, live or over. */
@@ -46,7 +46,10 @@ export async function findBattle(db: Db, id: string): Promise<BattleRecord | und
 }
 
 export async function findBattles(db: Db, ids: string[]): Promise<(BattleRecord | undefined)[]> {
-  const records = await selectBattles(db, sql`select * from battles where id = any (${ids})`);
+  const records = await selectBattles(
+    db,
+    sql`select * from battles where id = any (${opaqueList(ids)})`,
+  );
   return ids.map((id) => records.find(({ card }) => card.battleId === id));
 }
 
@@ -70,7 +73,7 @@ export function listEndedBattles(db: Db, userId: string, limit: number, afterId?
  * state, and says of each if it did.
  */
 export async function insertBattles(db: Db, records: BattleRecord[]): Promise<boolean[]> {
-  const userIds = records.flatMap(({ card }) => card.playerIds);
+  const userIds = records.flatMap(({ card }) => card.playerIds.filter((id) => id !== null));
   const given = givenRows(
     records.map((record) => {
       const { questionIds, startedAt } = record;
@@ -86,11 +89,11 @@ export async function insertBattles(db: Db, records: BattleRecord[]): Promise<bo
   // Accounts are locked before seats, in the order that deleting an account takes them.
   const { rows } = await sql<{ id: string }>`
     with players as (
-      select id from users where id = any (${userIds}) for key share skip locked
+      select id from users where id = any (${opaqueList(userIds)}) for key share skip locked
     ), seats as (
       select user_id from battle_seats
       where user_id = any (array(select id from players)) and battle_id is null
-        and concat_ws(' ', user_id, host, ticket) = any (${claims})
+        and concat_ws(' ', user_id, host, ticket) in (select json_array_elements_text(${JSON.stringify(claims)}))
       order by user_id for update
     ), started as (
       select * from ${given} where "playerIds" <@ array(select user_id from seats)
@@ -121,7 +124,7 @@ export async function saveResults(transaction: Db, records: BattleRecord[], ende
   const { rows } = await sql<{ id: string } & Pick<BattleStart, 'playerIds'>>`
     update battles set ended_at = ${endedAt}, final_state = state, ratings = given.ratings
     from ${givenRows(results, 'id uuid, state json, ratings json')}
-    where battles.id = any (${results.map(({ id }) => id)}) and battles.id = given.id
+    where battles.id = any (${opaqueList(results.map(({ id }) => id))}) and battles.id = given.id
     returning battles.id, json_build_array(first_player_id, second_player_id) as player_ids
   `.execute(transaction);
   return new Map(rows.map(({ id, playerIds }) => [id, playerIds]));
