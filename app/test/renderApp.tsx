@@ -39,6 +39,8 @@ export const MIKA = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
+// React records a stack for every element that it makes, and Jest would have each be 100 deep.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 20_000 });
 // No timer may outlive a test, and a failure should show without a wait.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -39,7 +39,8 @@ function followLink(path: string) {
   const { user } = useAccountStore.getState();
   if (link.screen in ENTRANCE_PATHS) return user ? undefined : link.state;
   if (isLearner(user) && !isShowing('BattleRoom')) return link.state;
-  if (link.screen === 'Home') return undefined;
+  // These two come up by themselves when it is their time.
+  if (link.screen === 'Home' || link.screen === 'BattleRoom') return undefined;
   openWhenFree(getActionFromState(link.state, LINK_TABLE));
   return user ? undefined : sayShortly('Sign in or sign up, and your link will open.');
 }

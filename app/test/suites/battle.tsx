@@ -98,6 +98,7 @@ it('asks before going back forfeits, and holds a link until the battle is over',
   await hear('battle:start', START);
   await hear('battle:progress', PROGRESS);
   await openLink('plans');
+  await openLink('battle/room');
   await goBack();
   expect(screen.UNSAFE_getByType(Modal).props).toMatchObject({
     visible: true,
