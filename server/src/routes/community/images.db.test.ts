@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
@@ -88,6 +89,31 @@ it('refuses a file by its declared size, without reading it', async () => {
   };
   const reply = await server.api.inject({ method: 'POST', url: '/v1/images', headers, body: 'x' });
   expect(reply.json().error.code).toBe('too_large');
+});
+
+it('refuses more from an account whose large uploads are under way, until they end', async () => {
+  const [hog, other] = await times(2, () => server.learner());
+  const photo = await sidewaysPhoto();
+  const statusFor = async (learner) => (await learner.post('/v1/images', photo)).status;
+  const headers = {
+    authorization: `Bearer ${hog.accessToken}`,
+    'content-type': 'image/jpeg',
+    'content-length': UPLOAD_LIMIT_BYTES,
+  };
+  const slow = [1, 2, 3].map(() => request(`${server.url}/v1/images`, { method: 'POST', headers }));
+  const refused = await new Promise((resolve) => {
+    for (const upload of slow)
+      upload
+        .on('response', resolve)
+        .on('error', () => {})
+        .write('x');
+  });
+
+  expect([refused.statusCode, await statusFor(hog), await statusFor(other)]).toEqual([
+    429, 429, 201,
+  ]);
+  for (const upload of slow) upload.destroy();
+  await expect.poll(() => statusFor(hog)).toBe(201);
 });
 
 it("gives an upload to one post of its owner's, and prunes one that gets none", async () => {

@@ -2,17 +2,22 @@ import { idParamsSchema, uploadedImageSchema, userSchema } from '@certspar/core'
 import { learnerOf } from '../../http/access';
 import type { Routes } from '../../http/createApi';
 import { fileBody } from '../../http/fileBody';
+import { uploadBudget } from '../../http/uploadBudget';
 import { changeAvatar, readImage, saveUpload } from '../../services/community/images';
 import { UPLOAD_LIMIT_BYTES } from '../../services/community/reencode';
 
 const config = { access: 'learner', perMinute: 20 } as const;
-const uploading = { config, bodyLimit: UPLOAD_LIMIT_BYTES };
 const photoBody = fileBody(['image/jpeg', 'image/png', 'image/webp']);
 
 export const imageRoutes: Routes = (api, context) => {
   // A file is judged by its bytes, whatever type it claims.
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  const uploading = {
+    config,
+    bodyLimit: UPLOAD_LIMIT_BYTES,
+    onRequest: uploadBudget(UPLOAD_LIMIT_BYTES),
+  };
 
   api.post(
     '/v1/images',
