@@ -17,7 +17,9 @@ export const test = base.extend({
   ],
 
   launchOptions: [
-    ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: findChromium() }),
+    // With no graphics card, emulating one costs more than the pages do.
+    ({ launchOptions }, provide) =>
+      provide({ ...launchOptions, executablePath: findChromium(), args: ['--disable-gpu'] }),
     { scope: 'worker' },
   ],
 
