@@ -4,7 +4,7 @@ import { theme } from '../constants/theme';
 import AppText from './AppText';
 import Stack from './Stack';
 
-export interface FieldProps {
+interface Props {
   label: string;
   hint?: string;
   error?: string;
@@ -12,7 +12,7 @@ export interface FieldProps {
 }
 
 /** A form control with its label above, and its error or hint below. */
-export default function Field({ label, hint, error, children }: FieldProps) {
+export default function Field({ label, hint, error, children }: Props) {
   const note = error ?? hint;
   return (
     <Stack gap="sm">

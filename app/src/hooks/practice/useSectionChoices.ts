@@ -1,4 +1,5 @@
-import { limitOnNewSet, nextSetSize, weakestSection, type SectionScore } from '@certspar/core';
+import { limitOnNewSet, nextSetSize, type SectionScore } from '@certspar/core';
+import { sectionToWorkOn } from '../../utils/sectionToWorkOn';
 import { useOnline } from '../useOnline';
 import { usePackedProgress } from './usePackedProgress';
 
@@ -17,7 +18,7 @@ export interface SectionChoice extends SectionScore {
 export function useSectionChoices() {
   const isOnline = useOnline();
   return usePackedProgress(({ sections: scores, allowance, openSectionId }, pack) => {
-    const weakest = weakestSection(scores);
+    const weakest = sectionToWorkOn(scores);
     const sections = scores.map((score): SectionChoice => {
       const { size = 0, seen = 0 } = pack.sections.find(({ id }) => id === score.id) ?? {};
       const saved = pack.questions.filter(({ sectionId }) => sectionId === score.id).length;

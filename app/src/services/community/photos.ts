@@ -8,7 +8,7 @@ import {
 import { callApi } from '../api';
 
 /** A JPEG on the device, ready to upload. */
-export type Photo = ImageResult;
+type Photo = ImageResult;
 
 export class PhotoAccessDenied extends Error {}
 
