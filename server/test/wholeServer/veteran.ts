@@ -9,7 +9,7 @@ import { seedQuestions } from '../questions';
 import { playRanked } from '../seasons';
 import { startTestServer } from '../testServer';
 
-export const NOW = '2027-01-12T12:00:00Z';
+const NOW = '2027-01-12T12:00:00Z';
 export const PHOTO = await flatImage(8, 8).png().toBuffer();
 
 /** All that the veteran types holds "Vesper", and what only they or a friend may read, "vesper-only". */

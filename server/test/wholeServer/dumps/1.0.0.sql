@@ -1183,14 +1183,14 @@ CREATE TABLE public.votes (
     CONSTRAINT votes_value_check CHECK ((value = ANY (ARRAY['good'::text, 'bad'::text])))
 );
 INSERT INTO graphile_worker._private_known_crontabs VALUES
-	('prune_credentials', '2027-01-08 02:41:13.298+00', NULL),
-	('forget_bank_starts', '2027-01-08 02:41:13.298+00', NULL),
-	('remove_voted_out', '2027-01-08 02:41:13.298+00', NULL),
-	('recount_suspect_keys', '2027-01-08 02:41:13.298+00', NULL),
-	('prune_battle_leftovers', '2027-01-08 02:41:13.298+00', NULL),
-	('roll_seasons', '2027-01-08 02:41:13.298+00', NULL),
-	('prune_uploads', '2027-01-08 02:41:13.298+00', NULL),
-	('check_subscriptions', '2027-01-08 02:41:13.298+00', NULL);
+	('prune_credentials', '2027-01-08 03:23:39.91+00', NULL),
+	('forget_bank_starts', '2027-01-08 03:23:39.91+00', NULL),
+	('remove_voted_out', '2027-01-08 03:23:39.91+00', NULL),
+	('recount_suspect_keys', '2027-01-08 03:23:39.91+00', NULL),
+	('prune_battle_leftovers', '2027-01-08 03:23:39.91+00', NULL),
+	('roll_seasons', '2027-01-08 03:23:39.91+00', NULL),
+	('prune_uploads', '2027-01-08 03:23:39.91+00', NULL),
+	('check_subscriptions', '2027-01-08 03:23:39.91+00', NULL);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'prune_credentials'),
 	(2, 'forget_bank_starts'),
@@ -1202,201 +1202,201 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(8, 'prune_uploads'),
 	(9, 'check_subscriptions');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 02:41:05.258997+00', true),
-	(2, '2027-01-08 02:41:05.351761+00', false),
-	(3, '2027-01-08 02:41:05.399492+00', true),
-	(4, '2027-01-08 02:41:05.424243+00', false),
-	(5, '2027-01-08 02:41:05.474038+00', false),
-	(6, '2027-01-08 02:41:05.549272+00', false),
-	(7, '2027-01-08 02:41:05.569389+00', false),
-	(8, '2027-01-08 02:41:05.589708+00', false),
-	(9, '2027-01-08 02:41:05.605295+00', false),
-	(10, '2027-01-08 02:41:05.617812+00', false),
-	(11, '2027-01-08 02:41:05.633401+00', true),
-	(12, '2027-01-08 02:41:05.775709+00', false),
-	(13, '2027-01-08 02:41:05.784294+00', true),
-	(14, '2027-01-08 02:41:05.813468+00', true),
-	(15, '2027-01-08 02:41:05.823033+00', false),
-	(16, '2027-01-08 02:41:05.837699+00', true),
-	(17, '2027-01-08 02:41:05.860722+00', false),
-	(18, '2027-01-08 02:41:05.902048+00', false),
-	(19, '2027-01-08 02:41:05.913906+00', true);
+	(1, '2027-01-08 03:23:38.939371+00', true),
+	(2, '2027-01-08 03:23:38.952508+00', false),
+	(3, '2027-01-08 03:23:38.959791+00', true),
+	(4, '2027-01-08 03:23:38.964131+00', false),
+	(5, '2027-01-08 03:23:38.969516+00', false),
+	(6, '2027-01-08 03:23:38.972799+00', false),
+	(7, '2027-01-08 03:23:38.976283+00', false),
+	(8, '2027-01-08 03:23:38.979764+00', false),
+	(9, '2027-01-08 03:23:38.983288+00', false),
+	(10, '2027-01-08 03:23:38.984801+00', false),
+	(11, '2027-01-08 03:23:38.986105+00', true),
+	(12, '2027-01-08 03:23:39.015412+00', false),
+	(13, '2027-01-08 03:23:39.01771+00', true),
+	(14, '2027-01-08 03:23:39.020758+00', true),
+	(15, '2027-01-08 03:23:39.02259+00', false),
+	(16, '2027-01-08 03:23:39.023934+00', true),
+	(17, '2027-01-08 03:23:39.02705+00', false),
+	(18, '2027-01-08 03:23:39.029884+00', false),
+	(19, '2027-01-08 03:23:39.031934+00', true);
 INSERT INTO public.ai_exchanges VALUES
-	('b79ff321-1ccf-41fa-8c69-da66c526ac5c', '68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', NULL, 'answered', 'A vesper-only doubt', 'A scripted answer.', '2027-01-12 12:00:04.483+00', '2027-01-12', '2027-01-08 02:41:17.83342+00');
+	('fc210659-88f4-4d20-b6ff-8d8f9bb515a5', 'effae862-25db-45be-a169-515db998a073', '4f046f05-a001-47af-ae51-ea029040f048', NULL, 'answered', 'A vesper-only doubt', 'A scripted answer.', '2027-01-12 12:00:00.793+00', '2027-01-12', '2027-01-08 03:23:40.800139+00');
 INSERT INTO public.attempt_totals VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'practice', 10, 9);
+	('effae862-25db-45be-a169-515db998a073', 'practice', 10, 9);
 INSERT INTO public.attempts VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '11b83569-09ac-462c-8a2f-b756c7f11cdd', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, false, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '14ff9f4a-a386-447a-86f0-001fe0e9bd68', 'f996b7ba-e9d1-4b07-8674-4076ab34ac5a', 'comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '557e6957-2ffb-4cd9-9dda-44e9b8ffc414', '96c02877-8f43-4164-9cbd-f9299d5ed9b3', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '9ec705d9-c48d-4b49-8c00-8d7baa7d8c34', '426c13d2-d7d1-4d99-8668-2b2de7af9637', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a147bbd3-78cb-4105-92c9-d0f90decf822', '1bc12f97-ea92-499b-8eb5-b126c573fdb7', 'comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a2186b19-13f5-46ba-b135-6b9dd8c6c53e', '160e39b5-c691-4d8f-9327-69e03147e139', 'comptia-security-plus', '3655e2e5-2e03-4e1f-9583-25db9ab5d463', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'a80af6a2-8336-48e9-a0af-4a8fb8d85e0c', 'bdbcdef3-54fb-4c4a-b87b-239b7c477311', 'comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'ea53a413-bae7-4f4d-a2e9-a1842cbf5f6e', 'dd0802ba-ea29-4736-8015-437d38a621ff', 'comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'ec108304-4dd5-4ae1-ad71-7f483a8b06a2', '18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', 'comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'f9d5f3e2-5649-4e8c-be4e-ab9f0a7020d5', 'ace2d03d-3833-4b0c-b187-b813c6e8197e', 'comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:03.261+00', '2027-01-12');
+	('effae862-25db-45be-a169-515db998a073', 'a5ee53b7-ecdd-4978-85b3-d18a3a363a03', '4f046f05-a001-47af-ae51-ea029040f048', 'comptia-security-plus', '4a18adf2-9d32-4342-b852-4af2a3c80e12', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 3, false, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', '13017f51-2c70-4e3d-a5a5-5c0ccda47e5e', '1cc2aea3-2061-4e71-8d0b-5cd18a935d5e', 'comptia-security-plus', 'aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', '4ea12d12-30fb-48ee-9510-900dd328a29c', 'b228f23e-64f1-4761-a250-46923acd3152', 'comptia-security-plus', '4a18adf2-9d32-4342-b852-4af2a3c80e12', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', '89e01ef6-6a48-48ed-81e4-f35ce47068fa', '41b47aed-2b62-4b95-bb8f-c82e93b43988', 'comptia-security-plus', '8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', '910f4c0a-d4d1-4eef-923d-bf213f7d1902', 'e690a25d-91b3-46cc-9e3a-cd15cea8225f', 'comptia-security-plus', 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', '9773ac64-acf4-4561-97ed-da2ae2231e81', '59348eac-32aa-4229-9b5c-a9208c857b74', 'comptia-security-plus', 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', 'ce2d5fc1-5b3e-4fa3-a1b1-526abb76816e', 'cb9d190a-354e-495d-88f4-aa01bc89ad25', 'comptia-security-plus', '1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 1, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', 'd4e90c82-da34-4aa0-b331-ac13e0b8d2b8', '1f77580a-c580-41a9-a3a7-586abe8540d6', 'comptia-security-plus', '1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 0, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', 'ecd9b62b-4176-415d-a219-760431a807b4', 'ca20cc7e-93a9-4006-9057-42487e23e3e4', 'comptia-security-plus', '8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 3, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12'),
+	('effae862-25db-45be-a169-515db998a073', 'fb799e76-cb1f-4a34-9e2a-393aadfa611d', '22b0221b-aff7-4ce3-a1de-2543ddb32f71', 'comptia-security-plus', 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', NULL, 'practice', 'practice', 2, true, 4000, '2027-01-12 12:00:00.487+00', '2027-01-12');
 INSERT INTO public.auth_tokens VALUES
-	('\x9fe7d5dda21aa2c7dd6bc5855b6f3d935324fc35e1e3706a4eb78016c42e834f', 'access', '68a4d7fc-8d19-4208-938d-382f51086de1', '4a8af047-68ca-4811-bcd6-96e16068f2f5', 0, '2027-01-08 03:41:13.695+00'),
-	('\x07ace787787c9104f332a0e76506f87b3d0d4487ba1533c11f89c8f507e8b4fb', 'refresh', '68a4d7fc-8d19-4208-938d-382f51086de1', '4a8af047-68ca-4811-bcd6-96e16068f2f5', 0, '2027-04-08 02:41:13.695+00'),
-	('\x2edc3d207610dd7fc430976a2ed12df954f8d8b223f476764861ef8c05cb9100', 'access', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '692782e7-9d15-435f-b283-5dfef792af2e', 0, '2027-01-08 03:41:13.797+00'),
-	('\xf55f711966657eeec34d911c76f6ca67b7c346fc9be58ac59982554b946c5b93', 'refresh', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '692782e7-9d15-435f-b283-5dfef792af2e', 0, '2027-04-08 02:41:13.797+00'),
-	('\x36cb92b79483cadfb8cafb26ab2e0690035052271f202465a7a9466bf8cac003', 'access', '68a4d7fc-8d19-4208-938d-382f51086de1', '490707b2-81ff-457c-a343-294f1f88e220', 0, '2027-01-08 03:41:16.119+00'),
-	('\x0d0f5453f4069a5a5b4935a0843cbcbd9d5c1c872dc61759c04e23df7ec85196', 'refresh', '68a4d7fc-8d19-4208-938d-382f51086de1', '490707b2-81ff-457c-a343-294f1f88e220', 0, '2027-04-08 02:41:16.119+00'),
-	('\xa6870c53bd6be353e6404c91d261fa7680af7439c2a43f2b2a630ca6cc32c417', 'access', '0a5f4029-71d0-483e-afea-431ef843734a', '9c7a2e73-10fc-4be4-971d-a9259bff81d4', 0, '2027-01-08 03:41:18.889+00'),
-	('\x7cea33e084d2de471a683bfd879e032e3da8c93dedf79830883fad4b2f86d15e', 'refresh', '0a5f4029-71d0-483e-afea-431ef843734a', '9c7a2e73-10fc-4be4-971d-a9259bff81d4', 0, '2027-04-08 02:41:18.889+00');
+	('\xbd3dd550061462b56b50a112b72ff4abd16bee2da14ab7060014e1678e455508', 'access', 'effae862-25db-45be-a169-515db998a073', 'e6269d4b-1d87-4816-80a8-f2ebd41a7d0a', 0, '2027-01-08 04:23:39.984+00'),
+	('\x25d3edb99a0cda48432435e3aa5aa98c8536a8e763d5d219995df0d2f37b38a6', 'refresh', 'effae862-25db-45be-a169-515db998a073', 'e6269d4b-1d87-4816-80a8-f2ebd41a7d0a', 0, '2027-04-08 03:23:39.985+00'),
+	('\x75afddd2999a3a8ea5c99cd11fe5762b719f9dfb47e85ba06512aaf394759e9a', 'access', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'e3931ac0-d0fe-4628-be17-651b5a4bb500', 0, '2027-01-08 04:23:39.997+00'),
+	('\xd4d473d369b1bece608c4259317eaf6f3e96ff617b8c9411b61534768f229a86', 'refresh', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'e3931ac0-d0fe-4628-be17-651b5a4bb500', 0, '2027-04-08 03:23:39.997+00'),
+	('\x152acd7d7e6a4132078e1e4ca2b1a5ba6cc245b00336bd88b4b5d6f43d692f04', 'access', 'effae862-25db-45be-a169-515db998a073', '9f69abef-bd71-4d70-8fbb-d102d06185f4', 0, '2027-01-08 04:23:40.333+00'),
+	('\xe2016362778f4019ea37b25a35148a10a205750477e14bcb94c294204b0f1a19', 'refresh', 'effae862-25db-45be-a169-515db998a073', '9f69abef-bd71-4d70-8fbb-d102d06185f4', 0, '2027-04-08 03:23:40.333+00'),
+	('\x37246b3cc4b021ebec02e044404d7319cc9ee26aee792e3371eaca776eb2b0ad', 'access', 'ce45ed77-8a43-44a2-b023-7d747d883da2', '2f67756f-0445-45e2-bf7b-e6d30b9a5e86', 0, '2027-01-08 04:23:40.908+00'),
+	('\x3529989e8721803e6b9a21e7acb551b0e144f80daa727157c3f2a38f2de7d1da', 'refresh', 'ce45ed77-8a43-44a2-b023-7d747d883da2', '2f67756f-0445-45e2-bf7b-e6d30b9a5e86', 0, '2027-04-08 03:23:40.908+00');
 INSERT INTO public.bank_topics VALUES
-	('comptia-security-plus', 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 2, 2, 2, 0, 0),
-	('comptia-security-plus', '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 3, 3, 3, 0, 0),
-	('comptia-security-plus', '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 3, 3, 3, 0, 0),
-	('comptia-security-plus', '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 2, 2, 2, 0, 0),
-	('comptia-security-plus', '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 2, 2, 2, 0, 0);
+	('comptia-security-plus', 'aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'control categories and types', 3, 3, 3, 0, 0),
+	('comptia-security-plus', '8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'secure baselines for wireless and mobile', 2, 2, 2, 0, 0),
+	('comptia-security-plus', 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'threat actors and their motives', 3, 3, 3, 0, 0),
+	('comptia-security-plus', '1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'policies, standards and governance roles', 2, 2, 2, 0, 0),
+	('comptia-security-plus', '4a18adf2-9d32-4342-b852-4af2a3c80e12', 'cloud, IoT and industrial architecture trade-offs', 2, 2, 2, 0, 0);
 INSERT INTO public.banks VALUES
 	('comptia-security-plus', 1, 12, 12, 12, 0, 0);
 INSERT INTO public.battle_seats VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', 'quick', 1500, NULL, '3c17fabc59d1', 1799376080876, 1799376080876, NULL),
-	('0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', 'friendly', 1500, '68a4d7fc-8d19-4208-938d-382f51086de1', '3c17fabc59d1', 1799376080900, 1799376080900, NULL);
+	('effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', 'quick', 1531, NULL, 'ff895ee38a81', 1799378621335, 1799378621335, NULL),
+	('86bf361f-c376-4398-9e54-49f1c6e1a43d', 'comptia-security-plus', 'friendly', 1469, 'effae862-25db-45be-a169-515db998a073', 'ff895ee38a81', 1799378621339, 1799378621339, NULL);
 INSERT INTO public.battles VALUES
-	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', 'comptia-security-plus', 'ranked', '68a4d7fc-8d19-4208-938d-382f51086de1', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '{73d5a710-459d-4ce1-ab37-f27bdaab06dc,4eea2edb-07d8-474b-9c4a-f8580c3a6f57,1bc12f97-ea92-499b-8eb5-b126c573fdb7,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,bdbcdef3-54fb-4c4a-b87b-239b7c477311}', '2027-01-12 12:00:07.453+00', '2027-01-12 12:00:07.482+00', '{"version":2,"keys":[0,1,0,3,1],"closed":[],"current":{"opensAt":1799376083686,"answers":[null,null]},"seats":[{"host":"3c17fabc59d1","ticket":1799376080584,"formerHost":null,"away":null},{"host":"3c17fabc59d1","ticket":1799376080607,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":0,"reason":"left"}}', '[{"before":1500,"after":1516},{"before":1500,"after":1484}]'),
-	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', 'comptia-security-plus', 'ranked', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '68a4d7fc-8d19-4208-938d-382f51086de1', '{4eea2edb-07d8-474b-9c4a-f8580c3a6f57,bdbcdef3-54fb-4c4a-b87b-239b7c477311,ace2d03d-3833-4b0c-b187-b813c6e8197e,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,73d5a710-459d-4ce1-ab37-f27bdaab06dc}', '2027-01-12 12:00:07.605+00', '2027-01-12 12:00:07.623+00', '{"version":2,"keys":[1,1,2,3,0],"closed":[],"current":{"opensAt":1799376083837,"answers":[null,null]},"seats":[{"host":"3c17fabc59d1","ticket":1799376080766,"formerHost":null,"away":null},{"host":"3c17fabc59d1","ticket":1799376080780,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":1,"reason":"left"}}', '[{"before":1484,"after":1469},{"before":1516,"after":1531}]');
+	('185fd278-7f42-40ca-9564-36d310231bb3', 'comptia-security-plus', 'ranked', 'effae862-25db-45be-a169-515db998a073', '86bf361f-c376-4398-9e54-49f1c6e1a43d', '{efb3fc64-c7c7-4d69-8f15-58598263ca8d,f590f855-3eef-4d44-8f2e-cddd6a8d1ec1,22b0221b-aff7-4ce3-a1de-2543ddb32f71,4f046f05-a001-47af-ae51-ea029040f048,cb9d190a-354e-495d-88f4-aa01bc89ad25}', '2027-01-12 12:00:01.293+00', '2027-01-12 12:00:01.3+00', '{"version":2,"keys":[0,2,2,2,1],"closed":[],"current":{"opensAt":1799378624196,"answers":[null,null]},"seats":[{"host":"ff895ee38a81","ticket":1799378621087,"formerHost":null,"away":null},{"host":"ff895ee38a81","ticket":1799378621091,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":0,"reason":"left"}}', '[{"before":1500,"after":1516},{"before":1500,"after":1484}]'),
+	('398176fe-25dc-470c-bd7d-283957cb7329', 'comptia-security-plus', 'ranked', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'effae862-25db-45be-a169-515db998a073', '{efb3fc64-c7c7-4d69-8f15-58598263ca8d,59348eac-32aa-4229-9b5c-a9208c857b74,ca20cc7e-93a9-4006-9057-42487e23e3e4,cb9d190a-354e-495d-88f4-aa01bc89ad25,f590f855-3eef-4d44-8f2e-cddd6a8d1ec1}', '2027-01-12 12:00:01.422+00', '2027-01-12 12:00:01.426+00', '{"version":2,"keys":[0,1,3,1,2],"closed":[],"current":{"opensAt":1799378624326,"answers":[null,null]},"seats":[{"host":"ff895ee38a81","ticket":1799378621218,"formerHost":null,"away":null},{"host":"ff895ee38a81","ticket":1799378621221,"formerHost":null,"away":null}],"disrupted":false,"outcome":{"winner":1,"reason":"left"}}', '[{"before":1484,"after":1469},{"before":1516,"after":1531}]');
 INSERT INTO public.blocks VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '0a5f4029-71d0-483e-afea-431ef843734a', '2027-01-08 02:41:20.379972+00'),
-	('0a5f4029-71d0-483e-afea-431ef843734a', '68a4d7fc-8d19-4208-938d-382f51086de1', '2027-01-08 02:41:20.478572+00');
+	('effae862-25db-45be-a169-515db998a073', 'ce45ed77-8a43-44a2-b023-7d747d883da2', '2027-01-08 03:23:41.071465+00'),
+	('ce45ed77-8a43-44a2-b023-7d747d883da2', 'effae862-25db-45be-a169-515db998a073', '2027-01-08 03:23:41.075772+00');
 INSERT INTO public.card_states VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'd5ed33ca-45b0-4182-a2c3-20f1383d6d8a', false, '2027-01-12 12:00:00+00', '{"dueAt": "2027-01-13T12:00:00.000Z", "dueOn": "2027-01-13", "stage": 0}');
+	('effae862-25db-45be-a169-515db998a073', '9c289035-5f15-4299-9f51-b4a2e985718a', false, '2027-01-12 12:00:00+00', '{"dueAt": "2027-01-13T12:00:00.000Z", "dueOn": "2027-01-13", "stage": 0}');
 INSERT INTO public.catalog_version VALUES
 	(4);
 INSERT INTO public.certifications VALUES
 	('comptia-security-plus', 'CompTIA Security+', 'CompTIA', 'SY0-701', '{Sec+,Security+,"Security Plus",SY0-701}', 'Security', 'global', 'en', 'SY0-701', 'source', 'cterpening/certification-study-library/guides/SY0-701-comptia-security-plus.md', true);
 INSERT INTO public.challenges VALUES
-	('JMX87U', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-01-09 02:41:20.956+00');
+	('D4NYYN', 'effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', '2027-01-09 03:23:41.345+00');
 INSERT INTO public.comments OVERRIDING SYSTEM VALUE VALUES
-	('805e1e64-e5ec-4210-b8e5-86649cf574ad', 1, 'fe495a73-8809-4f7f-a876-b63502478f56', '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'Nice', '2027-01-12 12:00:06.138+00'),
-	('ad36ce84-3269-4a5d-a87f-deb77666ff08', 2, '2ef72d9e-c752-48a6-b773-255a57536cad', '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A comment by Vesper', '2027-01-12 12:00:06.245+00');
+	('d88d4948-d3ef-4fc5-90e5-e4c07988f3b5', 1, '07723167-eceb-47c9-9347-6e6d9f7dd2e6', '86bf361f-c376-4398-9e54-49f1c6e1a43d', NULL, 'Nice', '2027-01-12 12:00:01.061+00'),
+	('446c4835-c7e6-4915-a11a-1f1ce00e7bea', 2, '7bcf4370-9606-4413-8e23-bc720d5d3478', 'effae862-25db-45be-a169-515db998a073', NULL, 'A comment by Vesper', '2027-01-12 12:00:01.069+00');
 INSERT INTO public.conversations VALUES
-	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', NULL, 2),
-	('f2d6c7eb-fff3-42ce-ae87-6f1689e96f92', 'comptia-security-plus', 1);
+	('4a4300f6-cfcf-48b3-80eb-8548f59a3c96', NULL, 2),
+	('dd60a0b1-442c-4ae8-80a0-158a7a3d8cee', 'comptia-security-plus', 1);
 INSERT INTO public.daily_questions VALUES
-	('cb075377-d381-4ef8-aa4f-501ce1a71d49', '2027-01-12', 'comptia-security-plus', false),
-	('ace2d03d-3833-4b0c-b187-b813c6e8197e', '2027-01-13', 'comptia-security-plus', false),
-	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', '2027-01-14', 'comptia-security-plus', false),
-	('1bc12f97-ea92-499b-8eb5-b126c573fdb7', '2027-01-15', 'comptia-security-plus', false);
+	('4f046f05-a001-47af-ae51-ea029040f048', '2027-01-12', 'comptia-security-plus', false),
+	('e690a25d-91b3-46cc-9e3a-cd15cea8225f', '2027-01-13', 'comptia-security-plus', false),
+	('41b47aed-2b62-4b95-bb8f-c82e93b43988', '2027-01-14', 'comptia-security-plus', false),
+	('1f77580a-c580-41a9-a3a7-586abe8540d6', '2027-01-15', 'comptia-security-plus', false);
 INSERT INTO public.diagnoses VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '{"3655e2e5-2e03-4e1f-9583-25db9ab5d463": 1, "58b7ed5c-0333-4314-8dbe-ed7167735316": 0.5, "676a242f-d6af-43b8-bb3b-d9a980205b09": 1, "7e6ebf52-d947-4b71-a68e-1aad30349a35": 1, "e38db790-c6d7-4938-901d-6f402b2f1584": 1}', NULL, '[{"text": "A mixed set covers the whole syllabus, and sharpens this diagnosis.", "action": "practice"}, {"text": "Find the key terms that you can’t yet explain.", "action": "flashcards"}, {"text": "Test your recall against the clock and another learner.", "action": "battle"}]', '2027-01-12 12:00:03.882+00', '2027-01-12', 1);
+	('effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', '{"1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a": 1, "4a18adf2-9d32-4342-b852-4af2a3c80e12": 0.5, "8a9cdf57-b081-4d8f-86ba-678e78bc33d1": 1, "aefdb641-7869-47b0-96ef-7ab0f7dc69c1": 1, "f0fa0480-4fbf-47e2-976a-d49e8d30a9e6": 1}', NULL, '[{"text": "A mixed set covers the whole syllabus, and sharpens this diagnosis.", "action": "practice"}, {"text": "Find the key terms that you can''t yet explain.", "action": "flashcards"}, {"text": "Test your recall against the clock and another learner.", "action": "battle"}]', '2027-01-12 12:00:00.572+00', '2027-01-12', 1);
 INSERT INTO public.dm_members VALUES
-	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', '0fb05132-f3b2-4e20-bdee-2fdea9573826', '68a4d7fc-8d19-4208-938d-382f51086de1', 4, 1),
-	('479b2835-657a-4e4b-85d2-7d3b0a7d67a7', '68a4d7fc-8d19-4208-938d-382f51086de1', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 3, NULL);
+	('4a4300f6-cfcf-48b3-80eb-8548f59a3c96', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'effae862-25db-45be-a169-515db998a073', 3, 1),
+	('4a4300f6-cfcf-48b3-80eb-8548f59a3c96', 'effae862-25db-45be-a169-515db998a073', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 4, NULL);
 INSERT INTO public.fills VALUES
-	('comptia-security-plus', 'glossary', 'complete', 50, '[]', false, '{}', 0, 0, NULL, 0, '2027-01-08 02:41:18.694385+00', 0, '2027-01-08 02:41:18.513559+00');
+	('comptia-security-plus', 'glossary', 'complete', 50, '[]', false, '{}', 0, 0, NULL, 0, '2027-01-08 03:23:40.873718+00', 0, '2027-01-08 03:23:40.853642+00');
 INSERT INTO public.glossary_terms VALUES
-	('d5ed33ca-45b0-4182-a2c3-20f1383d6d8a', 'comptia-security-plus', '0607415a', 'It means ebee3c13.', '0607415a', 'itmeansebee3c13.'),
-	('7af15153-6647-46a7-873a-fc17ea48be9a', 'comptia-security-plus', '73465928', 'It means 0cbda429.', '73465928', 'itmeans0cbda429.'),
-	('0356dcee-cb10-4cb5-bc83-1db934751a1d', 'comptia-security-plus', '7b8e6ca3', 'It means e0886f86.', '7b8e6ca3', 'itmeanse0886f86.'),
-	('a11bb58d-07f8-4a97-886d-e6636bb742e7', 'comptia-security-plus', '31baa823', 'It means 70f29caf.', '31baa823', 'itmeans70f29caf.'),
-	('0beb09c5-e017-4a6e-b92c-74e88368ff2d', 'comptia-security-plus', '4ec2f457', 'It means 4fe30ade.', '4ec2f457', 'itmeans4fe30ade.'),
-	('0f61fcc9-096f-41a1-95c0-7d8b434dd56a', 'comptia-security-plus', '6859d049', 'It means 010c45b3.', '6859d049', 'itmeans010c45b3.'),
-	('fe3c4631-d815-46a2-8cff-c825a85eee45', 'comptia-security-plus', '71db9115', 'It means a6594d1f.', '71db9115', 'itmeansa6594d1f.'),
-	('5b881ab2-a017-46ad-ac35-e355ce3004c0', 'comptia-security-plus', '4c6803a3', 'It means 546c43d7.', '4c6803a3', 'itmeans546c43d7.'),
-	('cbfa1e62-a8b6-477b-a2be-96123c2c99db', 'comptia-security-plus', '888e30ef', 'It means c8fd96ab.', '888e30ef', 'itmeansc8fd96ab.'),
-	('74f1a701-01d4-444f-ad8f-37106f374a0a', 'comptia-security-plus', '63e7b791', 'It means 0fcd8023.', '63e7b791', 'itmeans0fcd8023.'),
-	('77a8192e-9320-4da6-90ef-949f7e5473e2', 'comptia-security-plus', '966b3543', 'It means 87249efb.', '966b3543', 'itmeans87249efb.'),
-	('9a120b98-219e-421f-8733-4ca61ad693ca', 'comptia-security-plus', '608609b7', 'It means 2b64ba62.', '608609b7', 'itmeans2b64ba62.'),
-	('eeee663b-fb69-4734-b22c-46d4dcb6a2b3', 'comptia-security-plus', 'd3dd179a', 'It means b48c630a.', 'd3dd179a', 'itmeansb48c630a.'),
-	('dc1fe02a-0877-4ac5-b540-90c7752854f5', 'comptia-security-plus', 'b178a06d', 'It means 996762a2.', 'b178a06d', 'itmeans996762a2.'),
-	('75d7c45f-7d4b-4e6c-a70d-d4650e4cfc3a', 'comptia-security-plus', '7610c2be', 'It means 169cd445.', '7610c2be', 'itmeans169cd445.'),
-	('7e4fe9e7-1441-4c87-82c9-06413c00906a', 'comptia-security-plus', 'cc0bdf9d', 'It means d865fd6d.', 'cc0bdf9d', 'itmeansd865fd6d.'),
-	('ef0cfde1-e4f0-4e5b-95ec-54a72455f910', 'comptia-security-plus', '55d820bc', 'It means e8ac4c94.', '55d820bc', 'itmeanse8ac4c94.'),
-	('fc2c750d-b788-4e97-a372-7843297b5e06', 'comptia-security-plus', 'd455ced6', 'It means 38afedb1.', 'd455ced6', 'itmeans38afedb1.'),
-	('a0fb09e1-a7f5-4778-a932-386dfa5477f3', 'comptia-security-plus', 'e742a143', 'It means 69bfe217.', 'e742a143', 'itmeans69bfe217.'),
-	('9a7d4ac1-8b4d-4984-a1b5-e98d97658c11', 'comptia-security-plus', '0fddf07c', 'It means 5aa3275b.', '0fddf07c', 'itmeans5aa3275b.'),
-	('cfa7a1b5-f309-4ac1-b820-c6b7abe33525', 'comptia-security-plus', '1fdd1bf1', 'It means 1bca0e97.', '1fdd1bf1', 'itmeans1bca0e97.'),
-	('00e1c725-16ec-49f4-b040-465176ba6595', 'comptia-security-plus', 'ab17241b', 'It means c5e97d49.', 'ab17241b', 'itmeansc5e97d49.'),
-	('b62c405c-5d6b-4eb0-a3d4-1ce5e8aecc6c', 'comptia-security-plus', '0c5191ea', 'It means 5187dd59.', '0c5191ea', 'itmeans5187dd59.'),
-	('14188f43-c0ef-4753-86d5-1d90c2234a32', 'comptia-security-plus', '659a57b4', 'It means dc58b40c.', '659a57b4', 'itmeansdc58b40c.'),
-	('82731fa0-c253-4b68-a8bd-114f8b8caeb1', 'comptia-security-plus', '368fdec0', 'It means d1e15f6e.', '368fdec0', 'itmeansd1e15f6e.'),
-	('d6ae884e-6f43-46a4-a7fe-d0b1b704ea50', 'comptia-security-plus', 'fd28fe3b', 'It means e8c20750.', 'fd28fe3b', 'itmeanse8c20750.'),
-	('2169bf4b-0a3c-41c8-8c35-5e6aa220cda7', 'comptia-security-plus', '75245e09', 'It means b6e415c7.', '75245e09', 'itmeansb6e415c7.'),
-	('9a223ceb-bd2d-422e-900c-e3fdfb96df4c', 'comptia-security-plus', '8c2c3733', 'It means 922fd8ea.', '8c2c3733', 'itmeans922fd8ea.'),
-	('3c5cd126-9fe0-43ee-af6f-d9a11ed68790', 'comptia-security-plus', '5eb9d144', 'It means 537c58ba.', '5eb9d144', 'itmeans537c58ba.'),
-	('670c3119-bde8-481f-a56e-e977faef4dda', 'comptia-security-plus', '3dcecfcc', 'It means 1f0564ce.', '3dcecfcc', 'itmeans1f0564ce.'),
-	('2d1b2b08-550f-482a-a2fd-a4dc1f51535b', 'comptia-security-plus', '715b1298', 'It means 0f90c6b9.', '715b1298', 'itmeans0f90c6b9.'),
-	('8e850a2e-b90d-49eb-af8d-e61d7d960329', 'comptia-security-plus', '125d09cf', 'It means 892092c2.', '125d09cf', 'itmeans892092c2.'),
-	('262b2e15-94ec-4927-8786-e1dedd0ecdb3', 'comptia-security-plus', 'a4dd9426', 'It means c9f12251.', 'a4dd9426', 'itmeansc9f12251.'),
-	('218220fe-5fcb-414f-8984-d83122f2a745', 'comptia-security-plus', '34810f65', 'It means 9f198f57.', '34810f65', 'itmeans9f198f57.'),
-	('430758df-8095-4a35-b55f-24b7af73a1df', 'comptia-security-plus', 'ca70b6cb', 'It means a835359e.', 'ca70b6cb', 'itmeansa835359e.'),
-	('c29cfbd0-e0a6-4a98-8e03-57d30fe1adad', 'comptia-security-plus', 'c0ef7eb5', 'It means 0e9a4831.', 'c0ef7eb5', 'itmeans0e9a4831.'),
-	('45cfadb8-1c66-4db9-ac8a-76dc93295fa1', 'comptia-security-plus', '646ec162', 'It means 1ca84ff0.', '646ec162', 'itmeans1ca84ff0.'),
-	('6cdf7912-9acf-424b-98b5-79d22d3c6368', 'comptia-security-plus', '6939d6b7', 'It means f0fbb654.', '6939d6b7', 'itmeansf0fbb654.'),
-	('809bc411-779e-4f6b-9da3-d33d06375671', 'comptia-security-plus', '37a166fd', 'It means a45f5d8e.', '37a166fd', 'itmeansa45f5d8e.'),
-	('89ccb292-7660-4b48-8d5a-8c0a9584cf24', 'comptia-security-plus', '4cccac1e', 'It means 5e3b3c63.', '4cccac1e', 'itmeans5e3b3c63.'),
-	('31df729f-fe72-4daf-ac29-fb3a5cace173', 'comptia-security-plus', '9a01f521', 'It means 4e1a899e.', '9a01f521', 'itmeans4e1a899e.'),
-	('71b0086b-2f1c-4312-afe0-490f926013ba', 'comptia-security-plus', 'b2b3913d', 'It means 3d35b362.', 'b2b3913d', 'itmeans3d35b362.'),
-	('1aaeb06b-cd2c-4ae6-ab54-375e35272ae8', 'comptia-security-plus', '061fc562', 'It means 8174c2ee.', '061fc562', 'itmeans8174c2ee.'),
-	('975c5b92-ff21-4d12-90ec-827be241376b', 'comptia-security-plus', '8446d796', 'It means ceeeb716.', '8446d796', 'itmeansceeeb716.'),
-	('71d44d6b-ba2e-4968-be59-2c6d894cd3b7', 'comptia-security-plus', '81ce56a8', 'It means 2adfae42.', '81ce56a8', 'itmeans2adfae42.'),
-	('0212e3f9-b738-4f3c-8a3e-4a903605c741', 'comptia-security-plus', '12a34d5b', 'It means f3675077.', '12a34d5b', 'itmeansf3675077.'),
-	('46881274-5c91-4fd4-8c2e-cb1c6c9893a9', 'comptia-security-plus', 'd047a905', 'It means 398a171a.', 'd047a905', 'itmeans398a171a.'),
-	('3f2864fb-32fd-4e35-9c80-77895a3e7000', 'comptia-security-plus', 'f722c1ee', 'It means 4b13a133.', 'f722c1ee', 'itmeans4b13a133.'),
-	('de2d6080-753f-4161-a098-33db16304032', 'comptia-security-plus', 'adcea5a8', 'It means 9dda2c30.', 'adcea5a8', 'itmeans9dda2c30.'),
-	('812524d8-b3c9-48fa-91a9-e9ade90af743', 'comptia-security-plus', '290a35a4', 'It means 81e6bd0a.', '290a35a4', 'itmeans81e6bd0a.');
+	('3d28edab-a1a6-49a7-a50d-0a80ba273395', 'comptia-security-plus', 'e3e9fb9f', 'It means c604cb28.', 'e3e9fb9f', 'itmeansc604cb28.'),
+	('a2bf717f-51dd-4683-95e6-593308b93b2c', 'comptia-security-plus', '283c509d', 'It means 6319af82.', '283c509d', 'itmeans6319af82.'),
+	('4b74a2ec-275c-4f34-a115-23fddfd6f9c6', 'comptia-security-plus', '3f01b51b', 'It means 79fb237a.', '3f01b51b', 'itmeans79fb237a.'),
+	('d406861d-4470-4bb3-8c62-d67dde6f2679', 'comptia-security-plus', '63ab0ddf', 'It means 6b9099bc.', '63ab0ddf', 'itmeans6b9099bc.'),
+	('78c48785-225a-4a46-a4eb-5a711734b0be', 'comptia-security-plus', 'da114f84', 'It means 01c01510.', 'da114f84', 'itmeans01c01510.'),
+	('40f8fa11-98bd-4595-bb95-f55c109a285c', 'comptia-security-plus', '30f6bd72', 'It means 9f16a215.', '30f6bd72', 'itmeans9f16a215.'),
+	('9c289035-5f15-4299-9f51-b4a2e985718a', 'comptia-security-plus', '030323ef', 'It means c916ae18.', '030323ef', 'itmeansc916ae18.'),
+	('bc208a7e-815a-483b-a96d-e494612c797c', 'comptia-security-plus', '4830132e', 'It means f81424c2.', '4830132e', 'itmeansf81424c2.'),
+	('7f0bd629-5323-43b2-bf47-3c98c2757d22', 'comptia-security-plus', 'dbd393c0', 'It means a6fc1838.', 'dbd393c0', 'itmeansa6fc1838.'),
+	('75e6bfc3-6be2-42a1-bfd8-dc91df5b5a34', 'comptia-security-plus', 'e15ea9ce', 'It means ffdf05f1.', 'e15ea9ce', 'itmeansffdf05f1.'),
+	('a1c30f6b-624f-4d60-8e35-2333a994bcec', 'comptia-security-plus', '6a2a2e21', 'It means 2c55173a.', '6a2a2e21', 'itmeans2c55173a.'),
+	('fd836686-a9fc-4d69-98da-b5b4a6ada467', 'comptia-security-plus', 'b0ccf52e', 'It means 4ae288ae.', 'b0ccf52e', 'itmeans4ae288ae.'),
+	('3699cf79-1b0e-4959-8bb3-55b96fe47b04', 'comptia-security-plus', 'e80c3993', 'It means cf5865c1.', 'e80c3993', 'itmeanscf5865c1.'),
+	('4ed1749e-0b34-4c6b-906a-54fb372e9d53', 'comptia-security-plus', '8cf168b0', 'It means 5da7132c.', '8cf168b0', 'itmeans5da7132c.'),
+	('761729af-15ef-49fc-b2d3-145be469faf6', 'comptia-security-plus', '5818f2ed', 'It means d22647bc.', '5818f2ed', 'itmeansd22647bc.'),
+	('3feb4486-544f-4364-b2b5-ce4626053552', 'comptia-security-plus', '6bc30a5e', 'It means 52bc9824.', '6bc30a5e', 'itmeans52bc9824.'),
+	('4a52bfcf-91e2-4ab8-9645-23b6c46d3877', 'comptia-security-plus', '62b17f1e', 'It means 23a4e702.', '62b17f1e', 'itmeans23a4e702.'),
+	('1f4f8931-8fdc-4c58-9337-25681c954141', 'comptia-security-plus', '8057284a', 'It means 695004f7.', '8057284a', 'itmeans695004f7.'),
+	('fc261bdf-5ad3-463e-842c-d94b4114ee28', 'comptia-security-plus', '5559e4fe', 'It means 7eb44132.', '5559e4fe', 'itmeans7eb44132.'),
+	('4c61270a-fb9c-4b0a-9c07-b48d93d6bdf0', 'comptia-security-plus', '5e848644', 'It means ff38fe05.', '5e848644', 'itmeansff38fe05.'),
+	('9f393137-58a0-45eb-9d9f-ebcce306fdfb', 'comptia-security-plus', '35411c1a', 'It means d283c3a5.', '35411c1a', 'itmeansd283c3a5.'),
+	('0687e3c0-efdf-427e-9d78-599b1794b9a5', 'comptia-security-plus', '618d5172', 'It means 0b2ee8e7.', '618d5172', 'itmeans0b2ee8e7.'),
+	('6ffc6f26-a6bb-42af-b373-1247fd83a46c', 'comptia-security-plus', 'e07b8e66', 'It means 9d71f113.', 'e07b8e66', 'itmeans9d71f113.'),
+	('ea447a08-225c-4247-aaa8-00d9744616e3', 'comptia-security-plus', '6696c667', 'It means 8b2f1699.', '6696c667', 'itmeans8b2f1699.'),
+	('5813a6ff-3e30-41d2-b316-d4ba6f407785', 'comptia-security-plus', '61db363a', 'It means 63c36d0f.', '61db363a', 'itmeans63c36d0f.'),
+	('e7868c12-50e7-44e5-aedd-89a9438fd13a', 'comptia-security-plus', 'fe55fc97', 'It means 38901c27.', 'fe55fc97', 'itmeans38901c27.'),
+	('7bc70980-57fa-4983-928b-884708b3cb7d', 'comptia-security-plus', 'cc9eb6f7', 'It means d861f128.', 'cc9eb6f7', 'itmeansd861f128.'),
+	('ed3ee3ad-b9ae-484f-95a3-5f4b93a93476', 'comptia-security-plus', 'b8812180', 'It means 6486bf8c.', 'b8812180', 'itmeans6486bf8c.'),
+	('52319efb-ed60-4465-b303-2dadf3a449af', 'comptia-security-plus', '0333908b', 'It means 859c49fe.', '0333908b', 'itmeans859c49fe.'),
+	('605e7a3e-3359-4499-96d2-92e32fdbf19e', 'comptia-security-plus', '8a98e172', 'It means 80669570.', '8a98e172', 'itmeans80669570.'),
+	('7a79eece-fb8c-441a-96eb-50f6995bc755', 'comptia-security-plus', '22ac7737', 'It means 947040c3.', '22ac7737', 'itmeans947040c3.'),
+	('b357fcf6-e212-42f6-b136-f43289907141', 'comptia-security-plus', '2b5e17b0', 'It means 0d7ca3f7.', '2b5e17b0', 'itmeans0d7ca3f7.'),
+	('f1a0fb37-f02e-4878-9eae-05a30fd5507b', 'comptia-security-plus', 'acad9fcc', 'It means b7b16379.', 'acad9fcc', 'itmeansb7b16379.'),
+	('353ccfc2-606b-4794-b11f-28496ef52038', 'comptia-security-plus', '9ba46046', 'It means d733ee53.', '9ba46046', 'itmeansd733ee53.'),
+	('cc0793db-361c-4713-bff8-5fdcbb77ed98', 'comptia-security-plus', 'b58006b6', 'It means 253ad5a0.', 'b58006b6', 'itmeans253ad5a0.'),
+	('e49af7a3-d033-49ec-8102-75be15f4a619', 'comptia-security-plus', 'c0f86a05', 'It means 89bb6737.', 'c0f86a05', 'itmeans89bb6737.'),
+	('ced4d499-0f16-411d-92f6-c7cf4626e4d4', 'comptia-security-plus', '772a8f82', 'It means 37a7f54f.', '772a8f82', 'itmeans37a7f54f.'),
+	('56520bae-85ce-4142-b774-bc1be012aa18', 'comptia-security-plus', 'a8ddb95b', 'It means 726cef1f.', 'a8ddb95b', 'itmeans726cef1f.'),
+	('e757e5bd-1757-47b6-974a-97bea58e13d6', 'comptia-security-plus', 'b676df9d', 'It means 391b2bf8.', 'b676df9d', 'itmeans391b2bf8.'),
+	('1e771467-1228-4fec-a9c1-db8fbae1ea95', 'comptia-security-plus', 'd72342d7', 'It means bb0824ce.', 'd72342d7', 'itmeansbb0824ce.'),
+	('ee34fbe1-62fe-4af1-8e21-d0c33ce85b98', 'comptia-security-plus', 'b694b0d6', 'It means 880872fc.', 'b694b0d6', 'itmeans880872fc.'),
+	('f754cf8a-5989-4eda-865e-92f57352ed14', 'comptia-security-plus', 'd2ba4e36', 'It means 5bef3846.', 'd2ba4e36', 'itmeans5bef3846.'),
+	('f0930451-4b12-4a8d-8acd-ca9b164924a8', 'comptia-security-plus', '76aa1d2f', 'It means 9a993813.', '76aa1d2f', 'itmeans9a993813.'),
+	('51fe06c7-efea-4bbb-aa9b-a29552ba349a', 'comptia-security-plus', 'bff4147b', 'It means ae56aac9.', 'bff4147b', 'itmeansae56aac9.'),
+	('fd2aa970-0f30-4b3a-975d-646bc9f12fef', 'comptia-security-plus', '504d6f57', 'It means 418c64f6.', '504d6f57', 'itmeans418c64f6.'),
+	('85befb1b-fcfe-42f9-90be-39f487e3c220', 'comptia-security-plus', '6a78dcc6', 'It means 85e348d1.', '6a78dcc6', 'itmeans85e348d1.'),
+	('d25254e2-e9e5-4b8b-b149-db97a6d66ed5', 'comptia-security-plus', '5dd86099', 'It means b98f6aca.', '5dd86099', 'itmeansb98f6aca.'),
+	('95e73117-e138-4db1-873d-38307d095ca7', 'comptia-security-plus', '7f5c631f', 'It means d9d13c4b.', '7f5c631f', 'itmeansd9d13c4b.'),
+	('6e003a57-da5c-4283-bc91-a97bb406d7fb', 'comptia-security-plus', 'dbf33524', 'It means adec5b90.', 'dbf33524', 'itmeansadec5b90.'),
+	('7ba3c1e2-be0f-4de6-8d60-e5207c5524cd', 'comptia-security-plus', 'bc6ee941', 'It means ca9ebadb.', 'bc6ee941', 'itmeansca9ebadb.');
 INSERT INTO public.images VALUES
-	('95fc3565-1f9c-4cad-bb5a-864a6b2f2ba4', '68a4d7fc-8d19-4208-938d-382f51086de1', 'avatar', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080140014003012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec06a9430000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000007fffd9', 1, '2027-01-08 02:41:18.996084+00'),
-	('65935cda-e827-40bc-b276-08964c3bc353', '68a4d7fc-8d19-4208-938d-382f51086de1', 'post', 'fe495a73-8809-4f7f-a876-b63502478f56', '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:41:19.097927+00'),
-	('bf961663-3321-496b-88a2-3bb3753d9e2d', '68a4d7fc-8d19-4208-938d-382f51086de1', 'upload', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 02:41:20.559779+00');
+	('ca300b03-61d4-4af1-b4a7-0b06a810e5ff', 'effae862-25db-45be-a169-515db998a073', 'avatar', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080140014003012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec06a9430000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000007fffd9', 1, '2027-01-08 03:23:40.9235+00'),
+	('c4635435-1704-4dc6-b1ca-d97b1980110f', 'effae862-25db-45be-a169-515db998a073', 'post', '07723167-eceb-47c9-9347-6e6d9f7dd2e6', '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 03:23:40.93696+00'),
+	('63c5876d-c46d-4afd-a947-ba8e919b9beb', 'effae862-25db-45be-a169-515db998a073', 'upload', NULL, '\xffd8ffdb0043000604040504040605050506060607090e0909080809120d0d0a0e1512161615121414171a211c17181f1914141d271d1f2223252525161c292c28242b21242524ffdb00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000008ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000508ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009ec05520dfffd9', 1, '2027-01-08 03:23:41.083016+00');
 INSERT INTO public.instances VALUES
-	('3c17fabc59d1', 1799376081156, false, NULL, NULL);
+	('ff895ee38a81', 1799378620874, false, NULL, NULL);
 INSERT INTO public.kysely_migration VALUES
-	('001_catalog.sql', '2027-01-08T02:41:06.247Z'),
-	('002_accounts.sql', '2027-01-08T02:41:06.387Z'),
-	('003_questions.sql', '2027-01-08T02:41:06.486Z'),
-	('004_generation.sql', '2027-01-08T02:41:06.608Z'),
-	('005_practice.sql', '2027-01-08T02:41:06.729Z'),
-	('006_votes.sql', '2027-01-08T02:41:06.810Z'),
-	('007_battles.sql', '2027-01-08T02:41:06.866Z'),
-	('008_seasons.sql', '2027-01-08T02:41:06.931Z'),
-	('009_community.sql', '2027-01-08T02:41:07.156Z'),
-	('010_plans.sql', '2027-01-08T02:41:07.226Z'),
-	('011_study.sql', '2027-01-08T02:41:07.281Z');
+	('001_catalog.sql', '2027-01-08T03:23:39.071Z'),
+	('002_accounts.sql', '2027-01-08T03:23:39.093Z'),
+	('003_questions.sql', '2027-01-08T03:23:39.113Z'),
+	('004_generation.sql', '2027-01-08T03:23:39.137Z'),
+	('005_practice.sql', '2027-01-08T03:23:39.166Z'),
+	('006_votes.sql', '2027-01-08T03:23:39.187Z'),
+	('007_battles.sql', '2027-01-08T03:23:39.208Z'),
+	('008_seasons.sql', '2027-01-08T03:23:39.223Z'),
+	('009_community.sql', '2027-01-08T03:23:39.270Z'),
+	('010_plans.sql', '2027-01-08T03:23:39.275Z'),
+	('011_study.sql', '2027-01-08T03:23:39.288Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.messages VALUES
-	('2fb876b1-0605-44fa-aef5-c9789d4554f6', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A vesper-only message', false, '2027-01-12 12:00:06.693+00', '273677'),
-	('2d8a0346-4d96-443c-a045-bd755de68fcf', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'A reply', false, '2027-01-12 12:00:06.819+00', '273713'),
-	('7f5cd3e5-7208-4a8d-b29c-c8d3c956831c', 'f2d6c7eb-fff3-42ce-ae87-6f1689e96f92', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'Hello from Vesper', false, '2027-01-12 12:00:07.018+00', '273759');
+	('f05f9daa-0c98-4da8-9dcd-f038ed6dc2c1', '4a4300f6-cfcf-48b3-80eb-8548f59a3c96', 1, 'effae862-25db-45be-a169-515db998a073', NULL, 'A vesper-only message', false, '2027-01-12 12:00:01.116+00', '4000000000'),
+	('c9b8e978-afd3-43e1-8f08-eec18aae89f3', '4a4300f6-cfcf-48b3-80eb-8548f59a3c96', 2, '86bf361f-c376-4398-9e54-49f1c6e1a43d', NULL, 'A reply', false, '2027-01-12 12:00:01.126+00', '4000000000'),
+	('ea85120d-97fa-471b-b43e-121c8f296793', 'dd60a0b1-442c-4ae8-80a0-158a7a3d8cee', 1, 'effae862-25db-45be-a169-515db998a073', NULL, 'Hello from Vesper', false, '2027-01-12 12:00:01.147+00', '4000000000');
 INSERT INTO public.model_usage VALUES
 	('2027-01-08', 'comptia-security-plus', 'define', false, 2, 0, 200, 20);
 INSERT INTO public.post_likes VALUES
-	('2ef72d9e-c752-48a6-b773-255a57536cad', '68a4d7fc-8d19-4208-938d-382f51086de1');
+	('7bcf4370-9606-4413-8e23-bc720d5d3478', 'effae862-25db-45be-a169-515db998a073');
 INSERT INTO public.posts OVERRIDING SYSTEM VALUE VALUES
-	('fe495a73-8809-4f7f-a876-b63502478f56', 1, '68a4d7fc-8d19-4208-938d-382f51086de1', NULL, 'A post by Vesper', 0, 1, false, '2027-01-12 12:00:05.948+00'),
-	('2ef72d9e-c752-48a6-b773-255a57536cad', 2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', NULL, 'A post by a friend', 1, 1, false, '2027-01-12 12:00:06.061+00');
+	('07723167-eceb-47c9-9347-6e6d9f7dd2e6', 1, 'effae862-25db-45be-a169-515db998a073', NULL, 'A post by Vesper', 0, 1, false, '2027-01-12 12:00:01.04+00'),
+	('7bcf4370-9606-4413-8e23-bc720d5d3478', 2, '86bf361f-c376-4398-9e54-49f1c6e1a43d', NULL, 'A post by a friend', 1, 1, false, '2027-01-12 12:00:01.051+00');
 INSERT INTO public.practice_sessions VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '7afa5f70-2c56-46f9-97c4-1736ab2ccb37', 'comptia-security-plus', NULL, '{cb075377-d381-4ef8-aa4f-501ce1a71d49,426c13d2-d7d1-4d99-8668-2b2de7af9637,bdbcdef3-54fb-4c4a-b87b-239b7c477311,f996b7ba-e9d1-4b07-8674-4076ab34ac5a,18a5784d-f124-43d3-97a2-f9c9dbdcd6ce,160e39b5-c691-4d8f-9327-69e03147e139,ace2d03d-3833-4b0c-b187-b813c6e8197e,1bc12f97-ea92-499b-8eb5-b126c573fdb7,96c02877-8f43-4164-9cbd-f9299d5ed9b3,dd0802ba-ea29-4736-8015-437d38a621ff}', false, '2027-01-12 12:00:03.261+00', '2027-01-12', '2027-01-12 12:00:03.467+00', 1);
+	('effae862-25db-45be-a169-515db998a073', 'ffeaa68c-0155-4fc0-8b31-42ecfe072021', 'comptia-security-plus', NULL, '{4f046f05-a001-47af-ae51-ea029040f048,22b0221b-aff7-4ce3-a1de-2543ddb32f71,cb9d190a-354e-495d-88f4-aa01bc89ad25,b228f23e-64f1-4761-a250-46923acd3152,41b47aed-2b62-4b95-bb8f-c82e93b43988,1cc2aea3-2061-4e71-8d0b-5cd18a935d5e,e690a25d-91b3-46cc-9e3a-cd15cea8225f,1f77580a-c580-41a9-a3a7-586abe8540d6,59348eac-32aa-4229-9b5c-a9208c857b74,ca20cc7e-93a9-4006-9057-42487e23e3e4}', false, '2027-01-12 12:00:00.487+00', '2027-01-12', '2027-01-12 12:00:00.53+00', 1);
 INSERT INTO public.questions VALUES
-	('73d5a710-459d-4ce1-ab37-f27bdaab06dc', 'comptia-security-plus', 0, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 73d5a710?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 73d5a710.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('96c02877-8f43-4164-9cbd-f9299d5ed9b3', 'comptia-security-plus', 1, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question 96c02877?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 96c02877.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce', 'comptia-security-plus', 3, '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 'Sample question 18a5784d?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation 18a5784d.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('1bc12f97-ea92-499b-8eb5-b126c573fdb7', 'comptia-security-plus', 4, 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 'Sample question 1bc12f97?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 1bc12f97.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('4eea2edb-07d8-474b-9c4a-f8580c3a6f57', 'comptia-security-plus', 5, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 4eea2edb?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 4eea2edb.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('ace2d03d-3833-4b0c-b187-b813c6e8197e', 'comptia-security-plus', 6, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question ace2d03d?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation ace2d03d.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('f996b7ba-e9d1-4b07-8674-4076ab34ac5a', 'comptia-security-plus', 7, '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 'Sample question f996b7ba?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation f996b7ba.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('dd0802ba-ea29-4736-8015-437d38a621ff', 'comptia-security-plus', 8, '676a242f-d6af-43b8-bb3b-d9a980205b09', 'secure baselines for wireless and mobile', 'Sample question dd0802ba?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation dd0802ba.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('bdbcdef3-54fb-4c4a-b87b-239b7c477311', 'comptia-security-plus', 9, 'e38db790-c6d7-4938-901d-6f402b2f1584', 'policies, standards and governance roles', 'Sample question bdbcdef3?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation bdbcdef3.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('160e39b5-c691-4d8f-9327-69e03147e139', 'comptia-security-plus', 10, '3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'control categories and types', 'Sample question 160e39b5?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation 160e39b5.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('426c13d2-d7d1-4d99-8668-2b2de7af9637', 'comptia-security-plus', 11, '7e6ebf52-d947-4b71-a68e-1aad30349a35', 'threat actors and their motives', 'Sample question 426c13d2?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation 426c13d2.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00'),
-	('cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', 2, '58b7ed5c-0333-4314-8dbe-ed7167735316', 'cloud, IoT and industrial architecture trade-offs', 'Sample question cb075377?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation cb075377.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 1, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 02:41:13.385771+00');
+	('efb3fc64-c7c7-4d69-8f15-58598263ca8d', 'comptia-security-plus', 0, 'aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'control categories and types', 'Sample question efb3fc64?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation efb3fc64.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('59348eac-32aa-4229-9b5c-a9208c857b74', 'comptia-security-plus', 1, 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'threat actors and their motives', 'Sample question 59348eac?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 59348eac.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('ca20cc7e-93a9-4006-9057-42487e23e3e4', 'comptia-security-plus', 3, '8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'secure baselines for wireless and mobile', 'Sample question ca20cc7e?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation ca20cc7e.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('1f77580a-c580-41a9-a3a7-586abe8540d6', 'comptia-security-plus', 4, '1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'policies, standards and governance roles', 'Sample question 1f77580a?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 1f77580a.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('1cc2aea3-2061-4e71-8d0b-5cd18a935d5e', 'comptia-security-plus', 5, 'aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'control categories and types', 'Sample question 1cc2aea3?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation 1cc2aea3.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('22b0221b-aff7-4ce3-a1de-2543ddb32f71', 'comptia-security-plus', 6, 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'threat actors and their motives', 'Sample question 22b0221b?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation 22b0221b.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('b228f23e-64f1-4761-a250-46923acd3152', 'comptia-security-plus', 7, '4a18adf2-9d32-4342-b852-4af2a3c80e12', 'cloud, IoT and industrial architecture trade-offs', 'Sample question b228f23e?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation b228f23e.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('41b47aed-2b62-4b95-bb8f-c82e93b43988', 'comptia-security-plus', 8, '8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'secure baselines for wireless and mobile', 'Sample question 41b47aed?', '{Right,"Wrong 1","Wrong 2","Wrong 3"}', 0, 'Explanation 41b47aed.', '{NULL,"Reason 1.","Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('cb9d190a-354e-495d-88f4-aa01bc89ad25', 'comptia-security-plus', 9, '1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'policies, standards and governance roles', 'Sample question cb9d190a?', '{"Wrong 0",Right,"Wrong 2","Wrong 3"}', 1, 'Explanation cb9d190a.', '{"Reason 0.",NULL,"Reason 2.","Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('f590f855-3eef-4d44-8f2e-cddd6a8d1ec1', 'comptia-security-plus', 10, 'aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'control categories and types', 'Sample question f590f855?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation f590f855.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('e690a25d-91b3-46cc-9e3a-cd15cea8225f', 'comptia-security-plus', 11, 'f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'threat actors and their motives', 'Sample question e690a25d?', '{"Wrong 0","Wrong 1","Wrong 2",Right}', 3, 'Explanation e690a25d.', '{"Reason 0.","Reason 1.","Reason 2.",NULL}', true, false, 'active', 0, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00'),
+	('4f046f05-a001-47af-ae51-ea029040f048', 'comptia-security-plus', 2, '4a18adf2-9d32-4342-b852-4af2a3c80e12', 'cloud, IoT and industrial architecture trade-offs', 'Sample question 4f046f05?', '{"Wrong 0","Wrong 1",Right,"Wrong 3"}', 2, 'Explanation 4f046f05.', '{"Reason 0.","Reason 1.",NULL,"Reason 3."}', true, false, 'active', 1, 0, '', 0, 0, 'test', 'test', 'SY0-701', '2027-01-08 03:23:39.9599+00');
 INSERT INTO public.rank_entries OVERRIDING SYSTEM VALUE VALUES
-	(2, 'comptia-security-plus', '2027-W01', '68a4d7fc-8d19-4208-938d-382f51086de1', 1516, 1, 0, 0),
-	(1, 'comptia-security-plus', '2027-W01', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 1484, 0, 1, 0),
-	(5, 'comptia-security-plus', '2027-W02', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 1469, 0, 2, 0),
-	(6, 'comptia-security-plus', '2027-W02', '68a4d7fc-8d19-4208-938d-382f51086de1', 1531, 2, 0, 0);
+	(2, 'comptia-security-plus', '2027-W01', 'effae862-25db-45be-a169-515db998a073', 1516, 1, 0, 0),
+	(1, 'comptia-security-plus', '2027-W01', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 1484, 0, 1, 0),
+	(5, 'comptia-security-plus', '2027-W02', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 1469, 0, 2, 0),
+	(6, 'comptia-security-plus', '2027-W02', 'effae862-25db-45be-a169-515db998a073', 1531, 2, 0, 0);
 INSERT INTO public.rating_changes OVERRIDING SYSTEM VALUE VALUES
-	('3049510c-6b53-431f-ba19-527c46459a5d', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W01', 1, '2027-01-05 00:00:00+00', 1500, 1516),
-	('3049510c-6b53-431f-ba19-527c46459a5d', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W01', 2, '2027-01-05 00:00:00+00', 1500, 1484),
-	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W02', 3, '2027-01-12 12:00:07.453+00', 1500, 1516),
-	('df1c0f6e-ff7b-4c55-8c4c-626d564e222f', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W02', 4, '2027-01-12 12:00:07.453+00', 1500, 1484),
-	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'comptia-security-plus', '2027-W02', 5, '2027-01-12 12:00:07.605+00', 1484, 1469),
-	('ad8aa349-5e46-4e69-bbb6-9f7fbc0bdae7', '68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', '2027-W02', 6, '2027-01-12 12:00:07.605+00', 1516, 1531);
+	('f836738b-6fde-429b-a678-2eb93b99913b', 'effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', '2027-W01', 1, '2027-01-05 00:00:00+00', 1500, 1516),
+	('f836738b-6fde-429b-a678-2eb93b99913b', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'comptia-security-plus', '2027-W01', 2, '2027-01-05 00:00:00+00', 1500, 1484),
+	('185fd278-7f42-40ca-9564-36d310231bb3', 'effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', '2027-W02', 3, '2027-01-12 12:00:01.293+00', 1500, 1516),
+	('185fd278-7f42-40ca-9564-36d310231bb3', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'comptia-security-plus', '2027-W02', 4, '2027-01-12 12:00:01.293+00', 1500, 1484),
+	('398176fe-25dc-470c-bd7d-283957cb7329', '86bf361f-c376-4398-9e54-49f1c6e1a43d', 'comptia-security-plus', '2027-W02', 5, '2027-01-12 12:00:01.422+00', 1484, 1469),
+	('398176fe-25dc-470c-bd7d-283957cb7329', 'effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', '2027-W02', 6, '2027-01-12 12:00:01.422+00', 1516, 1531);
 INSERT INTO public.rating_counts OVERRIDING SYSTEM VALUE VALUES
 	('comptia-security-plus', '2027-W01', 1516, 1, 1),
 	('comptia-security-plus', '2027-W01', 1484, 2, 1),
@@ -1405,45 +1405,45 @@ INSERT INTO public.rating_counts OVERRIDING SYSTEM VALUE VALUES
 	('comptia-security-plus', '2027-W02', 1516, 3, 0),
 	('comptia-security-plus', '2027-W02', 1531, 6, 1);
 INSERT INTO public.read_marks VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '479b2835-657a-4e4b-85d2-7d3b0a7d67a7', 2);
+	('effae862-25db-45be-a169-515db998a073', '4a4300f6-cfcf-48b3-80eb-8548f59a3c96', 2);
 INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES
-	(1, '68a4d7fc-8d19-4208-938d-382f51086de1', '2ef72d9e-c752-48a6-b773-255a57536cad', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:06.42+00'),
-	(2, '0fb05132-f3b2-4e20-bdee-2fdea9573826', 'fe495a73-8809-4f7f-a876-b63502478f56', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:06.493+00');
+	(1, 'effae862-25db-45be-a169-515db998a073', '7bcf4370-9606-4413-8e23-bc720d5d3478', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:01.081+00'),
+	(2, '86bf361f-c376-4398-9e54-49f1c6e1a43d', '07723167-eceb-47c9-9347-6e6d9f7dd2e6', NULL, NULL, DEFAULT, 'spam', false, '2027-01-12 12:00:01.088+00');
 INSERT INTO public.review_items VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'comptia-security-plus', 0, '2027-01-13 12:00:03.261+00', '2027-01-13');
+	('effae862-25db-45be-a169-515db998a073', '4f046f05-a001-47af-ae51-ea029040f048', 'comptia-security-plus', 0, '2027-01-13 12:00:00.487+00', '2027-01-13');
 INSERT INTO public.sections VALUES
-	('3655e2e5-2e03-4e1f-9583-25db9ab5d463', 'comptia-security-plus', 'General Security Concepts', 0, 12, '{"control categories and types","CIA triad, AAA and non-repudiation","zero trust control and data planes","security impact of change management","PKI, encryption, hashing and digital signatures"}', true),
-	('58b7ed5c-0333-4314-8dbe-ed7167735316', 'comptia-security-plus', 'Security Architecture', 2, 18, '{"cloud, IoT and industrial architecture trade-offs","firewall, IPS and proxy placement","VPN, SD-WAN and SASE","data classification and protection methods","high availability, backups and recovery sites"}', true),
-	('676a242f-d6af-43b8-bb3b-d9a980205b09', 'comptia-security-plus', 'Security Operations', 3, 28, '{"secure baselines for wireless and mobile","asset and vulnerability management","SIEM, EDR and DLP monitoring","SSO, MFA and privileged access","automation and orchestration","incident response, forensics and log sources"}', true),
-	('7e6ebf52-d947-4b71-a68e-1aad30349a35', 'comptia-security-plus', 'Threats, Vulnerabilities, and Mitigations', 1, 22, '{"threat actors and their motives","social engineering and attack vectors","application, cloud and supply chain weaknesses","indicators of malware, network and password attacks","segmentation, patching and hardening"}', true),
-	('e38db790-c6d7-4938-901d-6f402b2f1584', 'comptia-security-plus', 'Security Program Management and Oversight', 4, 20, '{"policies, standards and governance roles","risk analysis with SLE, ARO and ALE","vendor risk and agreement types","compliance and privacy duties","audits and penetration test types","awareness training"}', true);
+	('1ef82cd2-cbbf-4d04-b2d4-df13c3d2a46a', 'comptia-security-plus', 'Security Program Management and Oversight', 4, 20, '{"policies, standards and governance roles","risk analysis with SLE, ARO and ALE","vendor risk and agreement types","compliance and privacy duties","audits and penetration test types","awareness training"}', true),
+	('4a18adf2-9d32-4342-b852-4af2a3c80e12', 'comptia-security-plus', 'Security Architecture', 2, 18, '{"cloud, IoT and industrial architecture trade-offs","firewall, IPS and proxy placement","VPN, SD-WAN and SASE","data classification and protection methods","high availability, backups and recovery sites"}', true),
+	('8a9cdf57-b081-4d8f-86ba-678e78bc33d1', 'comptia-security-plus', 'Security Operations', 3, 28, '{"secure baselines for wireless and mobile","asset and vulnerability management","SIEM, EDR and DLP monitoring","SSO, MFA and privileged access","automation and orchestration","incident response, forensics and log sources"}', true),
+	('aefdb641-7869-47b0-96ef-7ab0f7dc69c1', 'comptia-security-plus', 'General Security Concepts', 0, 12, '{"control categories and types","CIA triad, AAA and non-repudiation","zero trust control and data planes","security impact of change management","PKI, encryption, hashing and digital signatures"}', true),
+	('f0fa0480-4fbf-47e2-976a-d49e8d30a9e6', 'comptia-security-plus', 'Threats, Vulnerabilities, and Mitigations', 1, 22, '{"threat actors and their motives","social engineering and attack vectors","application, cloud and supply chain weaknesses","indicators of malware, network and password attacks","segmentation, patching and hardening"}', true);
 INSERT INTO public.seen_questions VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'comptia-security-plus', 0, B'0111101111110000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
+	('effae862-25db-45be-a169-515db998a073', 'comptia-security-plus', 0, B'0111111111010000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
 INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES
-	(1, '\xe935504cf19ed2e3f141df5d1556542c68fc8baa8fc52de2012427d509c413a2', '\xe5b17e1b8393a39a7b8cd8f6a011860dfaf09ade70059f79ac6615c0a42b094e', 1, true, '2027-01-08 02:41:14.428023+00');
+	(1, '\x29be9d6407413bff0cffc012f68b739e3f100f01362b001cf3033cd2c98334b8', '\x7469728f4fbd6fdaf4433cc59b26409437456e13ed2988c801e349d09042bb22', 1, true, '2027-01-08 03:23:40.055869+00');
 INSERT INTO public.social_identities VALUES
-	('test', 'vesper-only', '68a4d7fc-8d19-4208-938d-382f51086de1');
+	('test', 'vesper-only', 'effae862-25db-45be-a169-515db998a073');
 INSERT INTO public.study_days VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '2027-01-12', 10);
+	('effae862-25db-45be-a169-515db998a073', '2027-01-12', 10);
 INSERT INTO public.subscriptions VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', '68a4d7fc-8d19-4208-938d-382f51086de1', 'lite', 'month', false, 'automatic', '2027-02-12 12:00:00+00', '2027-01-08 02:41:16.246+00', '2027-01-13 12:00:03.043+00');
+	('effae862-25db-45be-a169-515db998a073', 'effae862-25db-45be-a169-515db998a073', 'lite', 'month', false, 'automatic', '2027-02-12 12:00:00+00', '2027-01-08 03:23:40.357+00', '2027-01-13 12:00:00.463+00');
 INSERT INTO public.uncounted_answers VALUES
-	('160e39b5-c691-4d8f-9327-69e03147e139'),
-	('f996b7ba-e9d1-4b07-8674-4076ab34ac5a'),
-	('426c13d2-d7d1-4d99-8668-2b2de7af9637'),
-	('ace2d03d-3833-4b0c-b187-b813c6e8197e'),
-	('cb075377-d381-4ef8-aa4f-501ce1a71d49'),
-	('bdbcdef3-54fb-4c4a-b87b-239b7c477311'),
-	('96c02877-8f43-4164-9cbd-f9299d5ed9b3'),
-	('18a5784d-f124-43d3-97a2-f9c9dbdcd6ce'),
-	('1bc12f97-ea92-499b-8eb5-b126c573fdb7'),
-	('dd0802ba-ea29-4736-8015-437d38a621ff');
+	('22b0221b-aff7-4ce3-a1de-2543ddb32f71'),
+	('4f046f05-a001-47af-ae51-ea029040f048'),
+	('1f77580a-c580-41a9-a3a7-586abe8540d6'),
+	('1cc2aea3-2061-4e71-8d0b-5cd18a935d5e'),
+	('ca20cc7e-93a9-4006-9057-42487e23e3e4'),
+	('b228f23e-64f1-4761-a250-46923acd3152'),
+	('cb9d190a-354e-495d-88f4-aa01bc89ad25'),
+	('e690a25d-91b3-46cc-9e3a-cd15cea8225f'),
+	('41b47aed-2b62-4b95-bb8f-c82e93b43988'),
+	('59348eac-32aa-4229-9b5c-a9208c857b74');
 INSERT INTO public.users VALUES
-	('0fb05132-f3b2-4e20-bdee-2fdea9573826', '305677bb-3787-44f8-903b-5ca87547befd', '305677bb-3787-44f8-903b-5ca87547befd@certspar.test', 'learner', 'Tester 3056', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:41:13.778705+00'),
-	('0a5f4029-71d0-483e-afea-431ef843734a', '464ff6ce-0233-45c0-bc21-7f7f73b0cc8f', '464ff6ce-0233-45c0-bc21-7f7f73b0cc8f@certspar.test', 'learner', 'Tester 464F', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 02:41:18.865409+00'),
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'bc3b8025-820d-4855-9e7e-964b64aba604', 'vesper-only@certspar.test', 'learner', 'Vesper', '/v1/images/95fc3565-1f9c-4cad-bb5a-864a6b2f2ba4', 'lite', 'month', NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 1, '2027-01-12', NULL, '2027-01-08 02:41:13.664937+00');
+	('86bf361f-c376-4398-9e54-49f1c6e1a43d', '7b02be95-e731-46cc-ad77-57b54b8689a7', '7b02be95-e731-46cc-ad77-57b54b8689a7@certspar.test', 'learner', 'Tester 7B02', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 03:23:39.996372+00'),
+	('ce45ed77-8a43-44a2-b023-7d747d883da2', 'b51bcae1-857f-4b40-9f8e-b1a742fbb6cf', 'b51bcae1-857f-4b40-9f8e-b1a742fbb6cf@certspar.test', 'learner', 'Tester B51B', NULL, 'free', NULL, NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 0, NULL, NULL, '2027-01-08 03:23:40.907601+00'),
+	('effae862-25db-45be-a169-515db998a073', '88df95e5-96d6-44dc-a06c-a952f311c234', 'vesper-only@certspar.test', 'learner', 'Vesper', '/v1/images/ca300b03-61d4-4af1-b4a7-0b06a810e5ff', 'lite', 'month', NULL, NULL, 'comptia-security-plus', NULL, '19:00', 'UTC', 1, '2027-01-12', NULL, '2027-01-08 03:23:39.980768+00');
 INSERT INTO public.votes VALUES
-	('68a4d7fc-8d19-4208-938d-382f51086de1', 'cb075377-d381-4ef8-aa4f-501ce1a71d49', 'good', NULL, false);
+	('effae862-25db-45be-a169-515db998a073', '4f046f05-a001-47af-ae51-ea029040f048', 'good', NULL, false);
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 1, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 10, true);
