@@ -6,6 +6,6 @@ export { hasHostNews, isHostDown, type Outage, type OutageLookup } from './prese
 export * from './rules';
 export * from './schemas';
 export { isAbandoned, pointsWith, totalsOf } from './scoring';
-export { isPlayedOut, isQuestionOpen, openingState } from './state';
-export type { BattleState, SeatClaim, BattleOutcome } from './state';
+export { isQuestionOpen, openingState } from './state';
+export type { BattleState, SeatClaim } from './state';
 export * from './views';

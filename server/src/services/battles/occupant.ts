@@ -24,7 +24,7 @@ export class Occupant {
   showLive({ card, state }: BattleRecord, questions: Question[], now: number): void {
     const { player, side } = this;
     const { battleId } = card;
-    if (this.toldVersion === 0) player.send('battle:start', { ...card, side });
+    if (this.toldVersion === 0) player.send('battle:start', { side, ...card });
 
     const questionIndex = state.closed.length;
     const open = isQuestionOpen(state, now) && questions[questionIndex];

@@ -31,9 +31,9 @@ function summaryOf({ card, state, ratings, startedAt }: BattleRecord, side: Side
   const { outcome, disrupted } = state;
   if (!outcome) throw new Refusal(409, 'battle_live', 'This battle is still being played.');
   return {
+    side,
     ...card,
     ...outcome,
-    side,
     state: isAbandoned(outcome) ? 'abandoned' : 'finished',
     scores: forBoth((each) => totalsOf(state, each).score),
     winnerId: outcome.winner === null ? null : card.playerIds[outcome.winner],
@@ -49,7 +49,7 @@ export function resultOf(record: BattleRecord, questions: Question[], side: Side
     const reveal = revealOf(record.state, index);
     return reveal ? { questionId: id, sectionName, ...reveal } : [];
   });
-  return { ...summaryOf(record, side), rounds };
+  return { rounds, ...summaryOf(record, side) };
 }
 
 export async function readResult({ db }: DataContext, userId: string, battleId: string) {

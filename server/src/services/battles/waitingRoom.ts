@@ -49,7 +49,7 @@ export class WaitingRoom {
   /** Replaces whatever the account was waiting for. Returns null if it is in a live battle. */
   async join(player: Player, wish: Wish): Promise<QueueStatus | null> {
     const ticket = this.venue.heartbeat.nextTicket(player.userId);
-    const waiter: Waiter = { ...wish, player, ticket, stage: 'joining', bank: null };
+    const waiter: Waiter = { player, ticket, stage: 'joining', bank: null, ...wish };
     const earlier = this.waitersOn(player);
     // Listed before the write, since another instance may pair the seat before the reply is here.
     this.waiters.set(keyOf(player.userId, ticket), waiter);

@@ -46,5 +46,5 @@ function rowsOf({ id, timezone }: StreakHolder, { battleId, endedAt, attempts }:
   const [answeredAt, answeredOn] = [endedAt.toISOString(), localDateIn(timezone, endedAt)];
   return own
     .map((attempt) => ({ battleId, mode: 'battle', answeredAt, answeredOn, ...attempt }))
-    .map((attempt) => ({ ...stepAfterAnswer(null, attempt), ...attempt }));
+    .map((attempt) => Object.assign(attempt, stepAfterAnswer(null, attempt)));
 }

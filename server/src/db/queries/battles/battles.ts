@@ -78,7 +78,7 @@ export async function insertBattles(db: Db, records: BattleRecord[]): Promise<bo
     records.map((record) => {
       const { questionIds, startedAt } = record;
       const { certId, kind, playerIds } = record.card;
-      return { ...liveRowOf(record), certId, kind, playerIds, questionIds, startedAt };
+      return { certId, kind, playerIds, questionIds, startedAt, ...liveRowOf(record) };
     }),
     `id uuid, version integer, due_at bigint, state json, "certId" text, kind battle_kind,
      "playerIds" uuid[], "questionIds" uuid[], "startedAt" timestamptz`,

@@ -1,7 +1,6 @@
-import { nextDeadline, type BattleState } from '@certspar/core';
+import { nextDeadline, type BattleRef, type BattleState } from '@certspar/core';
 import { CompiledQuery, sql } from 'kysely';
 import type { Db } from '../../connection';
-import type { BattleRecord } from './battles';
 import { givenRows } from '../fragments';
 
 interface Versioned {
@@ -9,7 +8,13 @@ interface Versioned {
   version: number;
 }
 
-export function liveRowOf({ card, state }: BattleRecord) {
+/** A battle's next state. */
+interface Change {
+  card: BattleRef;
+  state: BattleState;
+}
+
+export function liveRowOf({ card, state }: Change) {
   return { id: card.battleId, version: state.version, due_at: nextDeadline(state).at, state };
 }
 
@@ -32,8 +37,8 @@ const DELETE = `
   returning id || ' ' || version + 1 as written`;
 
 // Every answer comes through here, so it skips even the cost of a template.
-async function writeCurrent(db: Db, text: string, records: BattleRecord[]): Promise<boolean[]> {
-  const given = records.map(liveRowOf);
+async function writeCurrent(db: Db, text: string, changes: Change[]): Promise<boolean[]> {
+  const given = changes.map(liveRowOf);
   const query = CompiledQuery.raw(text, [JSON.stringify(given)]);
   const { rows } = await db.executeQuery<{ written: string }>(query);
   const unclaimed = new Set(rows.map(({ written }) => written));
@@ -41,12 +46,11 @@ async function writeCurrent(db: Db, text: string, records: BattleRecord[]): Prom
 }
 
 /** Stores each state only over the version that it was made from, and says of each if it did. */
-export const updateLiveBattles = (db: Db, records: BattleRecord[]) =>
-  writeCurrent(db, UPDATE, records);
+export const updateLiveBattles = (db: Db, changes: Change[]) => writeCurrent(db, UPDATE, changes);
 
 /** The same for last states, which take their rows away. */
-export const deleteLiveBattles = (transaction: Db, records: BattleRecord[]) =>
-  writeCurrent(transaction, DELETE, records);
+export const deleteLiveBattles = (transaction: Db, changes: Change[]) =>
+  writeCurrent(transaction, DELETE, changes);
 
 /** Those of the battles that have moved past these versions. One that has ended has no state. */
 export async function findNewerStates(db: Db, known: Versioned[]) {
