@@ -1,3 +1,4 @@
+import { runProgram } from '../runProgram';
 import { runOperator } from './program';
 
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
@@ -5,7 +6,9 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
 
-process.exitCode = await runOperator(process.argv.slice(2), process.env, {
-  writeOut: (text) => process.stdout.write(text),
-  writeErr: (text) => process.stderr.write(text),
+await runProgram(async () => {
+  process.exitCode = await runOperator(process.argv.slice(2), process.env, {
+    writeOut: (text) => process.stdout.write(text),
+    writeErr: (text) => process.stderr.write(text),
+  });
 });

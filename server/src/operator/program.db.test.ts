@@ -1,4 +1,8 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { operate } from '../../test/operator';
 import { suiteServer } from '../../test/testServer';
@@ -21,10 +25,15 @@ it('gives help without a database, and fails plainly on a wrong command line', a
   }
 });
 
-it('runs as a program with no setting but the database, and exits with its result', () => {
-  const args = ['--import', 'tsx', `${import.meta.dirname}/main.ts`, 'catalog', 'show', 'none'];
-  const env = { DATABASE_URL: server.databaseUrl, PGPASSWORD: process.env.PGPASSWORD };
-  expect(spawnSync(process.execPath, args, { env, encoding: 'utf8' })).toMatchObject({
+it('runs as a program with no setting but the database in .env, and exits with its result', () => {
+  const cwd = mkdtempSync(join(tmpdir(), 'certspar-'));
+  onTestFinished(() => rmSync(cwd, { recursive: true }));
+  writeFileSync(join(cwd, '.env'), `DATABASE_URL=${server.databaseUrl}`);
+  const tsx = createRequire(import.meta.url).resolve('tsx');
+  const args = ['--import', tsx, `${import.meta.dirname}/main.ts`, 'catalog', 'show', 'none'];
+  // Without the file, it would look for a server in an empty folder.
+  const env = { PGHOST: cwd, PGPASSWORD: process.env.PGPASSWORD };
+  expect(spawnSync(process.execPath, args, { cwd, env, encoding: 'utf8' })).toMatchObject({
     status: 1,
     stdout: '',
     stderr: 'That certification was not found.\n',
