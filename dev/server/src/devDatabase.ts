@@ -4,9 +4,26 @@ import {
   localDatabaseUrl,
   NO_SUCH_DATABASE,
 } from '@certspar/server/db/address';
+import { clientConfig, DatabaseClient } from '@certspar/server/db/client';
+import { SetupError } from '@certspar/server/errors';
 import { databaseUrlSchema, readSettings, type Environment } from '@certspar/server/settings';
 import { createDatabase } from '@certspar/server/test/databases';
 import { z } from 'zod';
+
+/** A dev server makes the schema `dev` before its first account, and a release never does. */
+async function holdsRealAccounts(url: string): Promise<boolean> {
+  const client = new DatabaseClient(clientConfig({ url }));
+  const finds = async (query: string) => Boolean((await client.query(query)).rowCount);
+  await client.connect();
+  try {
+    return (
+      (await finds(`select where to_regclass('users') is not null`)) &&
+      (await finds(`select from users where to_regnamespace('dev') is null limit 1`))
+    );
+  } finally {
+    await client.end();
+  }
+}
 
 /** The address of the development database, which is created if it is missing. */
 export async function prepareDevDatabase(environment: Environment): Promise<string> {
@@ -20,6 +37,11 @@ export async function prepareDevDatabase(environment: Environment): Promise<stri
     const { cause } = error as { cause?: { code?: string } };
     if (cause?.code !== NO_SUCH_DATABASE) throw error;
     await createDatabase(url);
+  }
+  if (await holdsRealAccounts(url)) {
+    throw new SetupError(
+      'This database holds real accounts, so the dev server will not add its test logins to it. Set DATABASE_URL to another.',
+    );
   }
   return url;
 }
