@@ -198,6 +198,15 @@ test('a double tap answers once, and a restart resumes at the same question', as
   await button(page, 'Practice, Resume at 2').click();
   expect(await shownQuestion(world, page)).toEqual(second);
   await expect.poll(() => totalsOf(learner)).toEqual({ practice: 1 });
+
+  for (let answered = 1; answered < 10; answered++) {
+    if (answered > 1) await button(page, 'Next question').click();
+    await button(page, /^A: /).click();
+  }
+  await expect.poll(() => totalsOf(learner)).toEqual({ practice: 10 });
+  await page.reload();
+  await button(page, 'See results').click();
+  await expect(text(page, 'Accuracy by section')).toBeVisible();
 });
 
 test('practice, retry and review work offline within the limit, and sync later', async ({

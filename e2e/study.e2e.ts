@@ -235,7 +235,8 @@ test('the glossary and its cards work offline, and unknown cards enter Review', 
   await expect(text(page, '2 due today')).toBeVisible();
   await look(page, 'review-cards');
   await button(page, 'Review 2 cards').click();
-  await button(page, 'Known').click();
+  await button(page, 'Known').dblclick();
+  await expect(text(page, '2 / 2')).toBeVisible();
   await button(page, 'Unknown').click();
   await button(page, 'Done').click();
   await expect(text(page, 'Nothing due – come back tomorrow.')).toBeVisible();

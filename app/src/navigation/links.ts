@@ -7,6 +7,7 @@ import {
 import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { isLearner } from '../hooks/useLearner';
 import { SIGN_IN_RETURN_PATH } from '../services/socialSignIn';
+import { useBattleStore } from '../store/battle/useBattleStore';
 import { useAccountStore } from '../store/useAccountStore';
 import { toast } from '../utils/toast';
 import { ENTRANCE_PATHS, LINK_TABLE, linkParamsSchema } from './linkTable';
@@ -38,6 +39,7 @@ function followLink(path: string) {
 
   const { user } = useAccountStore.getState();
   if (link.screen in ENTRANCE_PATHS) return user ? undefined : link.state;
+  if (link.screen === 'BattleRoom' && useBattleStore.getState().endedId) return undefined;
   if (isLearner(user) && !isShowing('BattleRoom')) return link.state;
   // These two come up by themselves when it is their time.
   if (link.screen === 'Home' || link.screen === 'BattleRoom') return undefined;

@@ -29,7 +29,7 @@ export default function FlashcardsScreen({ route }: ScreenProps<'Flashcards'>) {
 
   if (card) {
     return (
-      <Screen header={header} footer={<CardButtons onMark={mark} />}>
+      <Screen header={header} footer={<CardButtons key={card.id} onMark={mark} />}>
         <Meter share={verdicts.length / size} label="Cards sorted" />
         <TermCard key={card.id} card={card} onMark={mark} />
       </Screen>

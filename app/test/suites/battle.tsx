@@ -109,6 +109,8 @@ it('asks before going back forfeits, and holds a link until the battle is over',
   await waitFor(() => expect(shownScreen()).toBe('Plans'));
   await goBack();
   expect(shownScreen()).toBe('BattleResult');
+  await openLink('battle/room');
+  expect(shownScreen()).toBe('BattleResult');
 });
 
 it('finds the result of a battle that ended on another device, and says why it is unrated', async () => {

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export default function ProfileFormFields({ control }: Props) {
-  const { DateInput } = appParts();
+  const { DateInput, push } = appParts();
   const [isChoosing, setChoosing] = useState(false);
   const certId = useController({ control, name: 'targetCertId' });
   const certName = useController({ control, name: 'targetCertName' });
@@ -60,7 +60,9 @@ export default function ProfileFormFields({ control }: Props) {
       </Field>
       <Field
         label="Reminder time"
-        hint="When your Daily Question arrives."
+        hint={
+          push ? 'When your Daily Question arrives.' : 'Reminders are unavailable in this version.'
+        }
         error={reminder.fieldState.error?.message}
       >
         <DateInput

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Footnote from '../Footnote';
+import SecondTapShield from '../SecondTapShield';
 import Stack from '../Stack';
 
 interface Props {
@@ -12,16 +12,7 @@ interface Props {
   onHome(): void;
 }
 
-const DOUBLE_TAP_MS = 300;
-
 export default function ResultActions({ missedCount, onRetry, onHome }: Props) {
-  // Back to Home appears under the finger that asked for the results, which may tap twice.
-  const [isNew, setNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const badge = (
     <Stack align="center" justify="center" style={styles.badge}>
       <AppText variant="smallStrong" tone="accent" maxFontSizeMultiplier={theme.growth.pinned}>
@@ -42,7 +33,7 @@ export default function ResultActions({ missedCount, onRetry, onHome }: Props) {
         kind={missedCount > 0 ? 'secondary' : 'primary'}
         onPress={onHome}
       />
-      {isNew && <Stack style={StyleSheet.absoluteFill} />}
+      <SecondTapShield />
     </Stack>
   );
 }

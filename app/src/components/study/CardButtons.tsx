@@ -1,6 +1,7 @@
 import Button from '../Button';
 import Footnote from '../Footnote';
 import Row from '../Row';
+import SecondTapShield from '../SecondTapShield';
 
 interface Props {
   onMark(known: boolean): void;
@@ -19,6 +20,7 @@ export default function CardButtons({ onMark }: Props) {
           onPress={() => onMark(false)}
         />
         <Button label="Known" icon="checkmark" flex={1} onPress={() => onMark(true)} />
+        <SecondTapShield />
       </Row>
     </>
   );

@@ -21,6 +21,17 @@ export function resumableSets(sets: readonly HeldSet[], certId: string): HeldSet
   );
 }
 
+/** A set that was left on its last explanation, so that its results and retry have yet to show. */
+export function leftBeforeResults(sets: readonly HeldSet[], certId: string): HeldSet[] {
+  return sets.filter(
+    (set) =>
+      set.certId === certId &&
+      countsToLimit(set.mode) &&
+      !isUnfinished(set) &&
+      set.position < set.questions.length,
+  );
+}
+
 /**
  * The learner's sets, marking those that an overview shows to have gone on elsewhere. It speaks only
  * for a set that has not changed since `before` it was asked for, and has nothing left to upload.

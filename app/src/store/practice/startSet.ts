@@ -13,7 +13,13 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import { hasErrorCode, isPassingFault, unreachable } from '../../services/http';
 import { requestSet } from '../../services/practice';
-import { holdSet, isUnfinished, missedQuestions, resumableSets } from './heldSets';
+import {
+  holdSet,
+  isUnfinished,
+  leftBeforeResults,
+  missedQuestions,
+  resumableSets,
+} from './heldSets';
 import { hasUnsentStudy, sendOutbox } from './outbox';
 import { studyToday } from './studyClock';
 import { drawFromPack } from './usePackStore';
@@ -54,8 +60,13 @@ export async function startPractice(
   student: Student & { plan: Plan },
   { id, sectionId }: { id: string; sectionId: string | null },
 ): Promise<SetStart | BankStatus> {
+  const { overview, sets } = recordOf(student.id);
+  const left = leftBeforeResults(sets, student.targetCertId).find(
+    (set) => set.sectionId === sectionId,
+  );
+  if (left) return { setId: left.id };
+
   const decision = decideOnDevice(student, sectionId);
-  const { overview } = recordOf(student.id);
   const mayBeOpenElsewhere = decision.limit === 'section_limit' && overview?.openSectionId;
   if (decision.limit && !(mayBeOpenElsewhere && onlineManager.isOnline())) return decision;
 
