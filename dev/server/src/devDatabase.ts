@@ -4,24 +4,25 @@ import {
   localDatabaseUrl,
   NO_SUCH_DATABASE,
 } from '@certspar/server/db/address';
-import { clientConfig, DatabaseClient } from '@certspar/server/db/client';
+import { connectDatabase } from '@certspar/server/db/connection';
 import { SetupError } from '@certspar/server/errors';
+import { createLog } from '@certspar/server/log';
 import { databaseUrlSchema, readSettings, type Environment } from '@certspar/server/settings';
 import { createDatabase } from '@certspar/server/test/databases';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
 /** A dev server makes the schema `dev` before its first account, and a release never does. */
 async function holdsRealAccounts(url: string): Promise<boolean> {
-  const client = new DatabaseClient(clientConfig({ url }));
-  const finds = async (query: string) => Boolean((await client.query(query)).rowCount);
-  await client.connect();
+  const db = connectDatabase({ url, log: createLog('silent') }, 1);
+  const finds = async (query: RawBuilder<unknown>) => (await query.execute(db)).rows.length > 0;
   try {
     return (
-      (await finds(`select where to_regclass('users') is not null`)) &&
-      (await finds(`select from users where to_regnamespace('dev') is null limit 1`))
+      (await finds(sql`select where to_regclass('users') is not null`)) &&
+      (await finds(sql`select from users where to_regnamespace('dev') is null limit 1`))
     );
   } finally {
-    await client.end();
+    await db.destroy();
   }
 }
 
