@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { checkDatabase, localDatabaseUrl } from '../src/db/address';
 import { SetupError } from '../src/errors';
@@ -36,10 +37,21 @@ export async function createDatabase(url: string): Promise<void> {
   }
 }
 
+async function dropDatabase(url: string, triesLeft = 50): Promise<void> {
+  try {
+    await administer(url, `drop database ${quotedName(url)} with (force)`);
+  } catch (error) {
+    // Only a superuser may force out an autovacuum worker, which soon leaves by itself.
+    if ((error as pg.DatabaseError).code !== NOT_ALLOWED || triesLeft === 0) throw error;
+    await sleep(500);
+    await dropDatabase(url, triesLeft - 1);
+  }
+}
+
 /** An empty database of its own, beside the one in DATABASE_URL. */
 export async function createScratchDatabase() {
   const name = `certspar_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(process.env.DATABASE_URL || localDatabaseUrl(name), name);
   await createDatabase(url);
-  return { url, drop: () => administer(url, `drop database ${quotedName(url)} with (force)`) };
+  return { url, drop: () => dropDatabase(url) };
 }
