@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
@@ -18,6 +20,14 @@ it('starts several instances on one empty database at once', async () => {
   await Promise.all(instances.map((instance) => instance.close()));
   await database.drop();
   expect(replies.map(({ body }) => body.total)).toEqual([235, 235]);
+});
+
+it('shuts down although a client holds a connection that it never uses', async () => {
+  const instance = await startTestServer({ env: { DATABASE_URL: server.databaseUrl } });
+  const unused = connect(Number(new URL(instance.url).port), '127.0.0.1').resume();
+  await once(instance.api.server, 'connection');
+  await Promise.all([instance.close(), once(unused, 'close')]);
+  expect(unused.closed).toBe(true);
 });
 
 it('describes its routes', async () => {

@@ -16,6 +16,7 @@ import type { Context } from '../context';
 import { notFound } from '../errors';
 import { toRefusal } from '../refusals';
 import { guardRoutes } from './access';
+import { drainOnClosing } from './draining';
 import { addServiceRoutes } from './serviceRoutes';
 import { refuseUnreadableRequest } from './unreadableRequests';
 
@@ -75,11 +76,7 @@ export async function createApi(context: Context): Promise<Api> {
   api.setSerializerCompiler(replySerializer);
   api.setErrorHandler(sendRefusal);
   api.setNotFoundHandler((request, reply) => sendRefusal(notFound('address'), request, reply));
-  // A call that outlasts the start of a shutdown would hold it up with its kept-alive connection.
-  api.addHook('onResponse', (request, _, done) => {
-    if (context.closing.aborted) request.socket.end();
-    done();
-  });
+  drainOnClosing(api, context.closing);
 
   await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await api.register(cors, {
