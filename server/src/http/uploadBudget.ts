@@ -1,3 +1,4 @@
+import { sumOf } from '@certspar/core';
 import type { onRequestAsyncHookHandler } from 'fastify';
 import { rateLimited } from '../errors';
 import { learnerOf } from './access';
@@ -10,7 +11,7 @@ const INSTANCE_SHARE = 16;
 export function uploadBudget(largestBytes: number): onRequestAsyncHookHandler {
   const underWay = new Set<{ userId: string; bytes: number }>();
   const share = (uploads: { bytes: number }[]) =>
-    uploads.reduce((sum, { bytes }) => sum + bytes, 0) / largestBytes;
+    sumOf(uploads, ({ bytes }) => bytes) / largestBytes;
 
   return async (request, reply) => {
     if (reply.raw.closed) return;

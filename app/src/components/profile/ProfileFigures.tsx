@@ -1,4 +1,4 @@
-import { accuracyOf, liveStreak } from '@certspar/core';
+import { accuracyOf, liveStreak, sumOf } from '@certspar/core';
 import { useModeTotals } from '../../hooks/practice/useHistory';
 import { useStudyProgress } from '../../hooks/practice/useStudyProgress';
 import { MODE_NAMES, percentOf } from '../../utils/studyWording';
@@ -14,8 +14,7 @@ const UNKNOWN = '—';
 export default function ProfileFigures() {
   const progress = useStudyProgress().data;
   const totals = useModeTotals().data;
-  const sum = (field: 'answered' | 'correct') =>
-    totals?.reduce((count, total) => count + total[field], 0) ?? 0;
+  const sum = (field: 'answered' | 'correct') => sumOf(totals ?? [], (total) => total[field]);
   const answered = sum('answered');
   const accuracy = percentOf(accuracyOf({ answered, correct: sum('correct') }));
   const streak = progress && grouped(liveStreak(progress, progress.today));

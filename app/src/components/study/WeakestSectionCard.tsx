@@ -1,4 +1,10 @@
-import { accuracyOf, answersUntilDiagnosis, DIAGNOSIS, type SectionScore } from '@certspar/core';
+import {
+  accuracyOf,
+  answersUntilDiagnosis,
+  DIAGNOSIS,
+  sumOf,
+  type SectionScore,
+} from '@certspar/core';
 import { useRoom } from '../../hooks/useRoom';
 import { sectionToWorkOn } from '../../utils/sectionToWorkOn';
 import { accuracyHue, percentOf } from '../../utils/studyWording';
@@ -15,7 +21,7 @@ interface Props {
 export default function WeakestSectionCard({ sections }: Props) {
   const { isCrowded } = useRoom();
   const weakest = sectionToWorkOn(sections);
-  const answered = sections.reduce((sum, section) => sum + section.answered, 0);
+  const answered = sumOf(sections, (section) => section.answered);
 
   if (!weakest) {
     const needed = answersUntilDiagnosis(sections);
