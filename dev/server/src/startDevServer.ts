@@ -1,6 +1,6 @@
 import { connectModel } from '@certspar/server/ai/chatCompletions';
 import { modelSettingsSchema } from '@certspar/server/ai/settings';
-import { createServer, type CertsparServer } from '@certspar/server/createServer';
+import { createServer } from '@certspar/server/createServer';
 import { createLog } from '@certspar/server/log';
 import { connectMailer } from '@certspar/server/mail/mailer';
 import {
@@ -42,12 +42,11 @@ interface DevServerOptions {
   /** The name by which the app reaches this machine. */
   publicHost?: string;
   onLetter?: (letter: ReceivedLetter) => void;
-  beforeListening?: (server: CertsparServer) => Promise<void>;
 }
 
 /** The real server, handed its stand-ins. */
 export async function startDevServer(variables: Environment, options: DevServerOptions = {}) {
-  const { publicHost = '127.0.0.1', onLetter, beforeListening } = options;
+  const { publicHost = '127.0.0.1', onLetter } = options;
   const environment: Environment = { ...DEV_DEFAULTS, ...withoutBlanks(variables) };
   const databaseUrl = await prepareDevDatabase(environment);
   const mailbox = await startMailbox(onLetter);
@@ -89,7 +88,6 @@ export async function startDevServer(variables: Environment, options: DevServerO
     await seedSeasons(context, learners);
     await seedCommunity(context, learners);
   }
-  await beforeListening?.(server);
 
   const url = `http://${publicHost}:${new URL(await server.listen()).port}`;
   const sparring = environment.SPARRING === 'off' ? undefined : startSparringPartner(context, url);
